@@ -1,0 +1,32 @@
+-- title and body name no person and no property: a row outlives a reveal, is sent by e-mail,
+-- and appears on a lock screen.
+CREATE TABLE notifications (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users,
+  kind text NOT NULL
+    CHECK (kind IN ('reminder', 'lead', 'pitch', 'quote_request', 'message', 'decision')),
+  title text NOT NULL,
+  body text NOT NULL,
+  path text NOT NULL, -- the app URL that a tap opens
+  property_id uuid REFERENCES properties,
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  pushed_at timestamptz(3),
+  read_at timestamptz(3),
+  email_due_at timestamptz(3) DEFAULT now() + interval '10 minutes' -- NULL once sent
+);
+CREATE INDEX ON notifications (user_id, created_at);
+CREATE INDEX ON notifications (property_id);
+ALTER TABLE notifications ENABLE ROW LEVEL SECURITY;
+
+-- Internal: commits with the caller's transaction, and honors the recipient's settings.
+CREATE FUNCTION enqueue_notification(
+  recipient_id uuid, kind text, title text, body text, path text, property_id uuid DEFAULT NULL
+) RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO notifications (user_id, kind, title, body, path, property_id)
+  SELECT id, kind, title, body, path, property_id
+  FROM users
+  WHERE id = recipient_id AND deleted_at IS NULL AND kind <> ALL (disabled_notification_kinds);
+END
+$$;
