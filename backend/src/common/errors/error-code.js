@@ -1,0 +1,59 @@
+import { defineEnum } from '../define-enum';
+
+/** Stable identifiers that clients branch on. SQL functions pass them to raise_api_error. */
+export const ErrorCode = defineEnum('ErrorCode', [
+  // Any route
+  'ACCESS_DENIED',
+  'DATABASE_UNAVAILABLE',
+  'IDEMPOTENCY_KEY_INVALID',
+  'INTERNAL_ERROR',
+  'INVALID_INPUT',
+  'INVALID_STATUS_TRANSITION',
+  'NOT_FOUND',
+  'PAYLOAD_TOO_LARGE',
+  'RATE_LIMITED',
+  'SELF_ACTION',
+  'SESSION_REQUIRED',
+  'TEXT_HAS_CONTACT_DETAILS',
+
+  // Sign-in
+  'IDENTITY_TOKEN_INVALID',
+  'IDENTITY_PROVIDER_UNAVAILABLE',
+  'MAIL_UNAVAILABLE',
+  'SIGN_IN_CODE_EXPIRED',
+  'SIGN_IN_CODE_INCORRECT',
+
+  // Addresses and properties
+  'ADDRESS_INCOMPLETE',
+  'ADDRESS_OUTSIDE_REGION',
+  'BRIEF_IDENTIFIES_OWNER',
+  'CLAIM_ALREADY_PENDING',
+  'COUNTY_CONFIRMATION_REQUIRED',
+  'PROPERTY_INCOMPLETE',
+  'PROPERTY_NOT_SEEKING',
+
+  // Photos
+  'IMAGE_INVALID',
+  'PHOTO_LIMIT_REACHED',
+  'STORAGE_UNAVAILABLE',
+
+  // Co-hosts, leads and pitches
+  'COHOST_NOT_APPROVED',
+  'LEAD_CLOSED',
+  'PITCH_ALREADY_OPEN',
+  'PITCH_DECLINED',
+  'PITCH_NOT_A_LEAD',
+  'PROFILE_INCOMPLETE',
+
+  // Conversations and reviews
+  'COHOST_HIDDEN',
+  'COHOST_UNAVAILABLE',
+  'CONVERSATION_READ_ONLY',
+  'REVIEW_ALREADY_EXISTS',
+  'REVIEW_NOT_ELIGIBLE',
+
+  // Staff
+  'ALREADY_DECIDED',
+  'CSV_INVALID',
+  'VERSION_CONFLICT',
+]);

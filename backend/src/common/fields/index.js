@@ -1,0 +1,3 @@
+export * from './contact-fields';
+export * from './query-fields';
+export * from './value-fields';

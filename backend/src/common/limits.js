@@ -1,0 +1,9 @@
+export const JSON_BODY_LIMIT_KB = 100;
+export const IMAGE_LIMIT_MB = 15;
+export const IMAGE_LIMIT_MEGAPIXELS = 50;
+export const CSV_LIMIT_MB = 10;
+export const MAX_CSV_ROW_COUNT = 50_000;
+export const MAX_MESSAGE_LENGTH = 4_000;
+export const MAX_BRIEF_LENGTH = 2_000;
+export const MAX_PROPERTY_PHOTO_COUNT = 20;
+export const MAX_PORTFOLIO_ITEM_COUNT = 12;

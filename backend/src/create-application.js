@@ -1,0 +1,48 @@
+import { NestFactory } from '@nestjs/core';
+import { SwaggerModule } from '@nestjs/swagger';
+import helmet from 'helmet';
+import { Logger } from 'nestjs-pino';
+import { AppModule } from './app.module';
+import { createOpenApiDocument } from './common/http/openapi-document';
+import { JSON_BODY_LIMIT_KB } from './common/limits';
+import { verifyDatabase } from './database/verify-database';
+import { PostgresIoAdapter } from './realtime/postgres-io.adapter';
+
+const CORS_PREFLIGHT_MAX_AGE_SECONDS = 7_200;
+
+// A cached response would outlive a privacy change.
+function disableCaching(request, response, next) {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+/**
+ * Builds the server for an entry point, which then calls `listen`.
+ *
+ * @param {object} options
+ * @param {object} options.config The result of parseEnvironment.
+ * @param {object[]} options.externalServices A Nest provider for each token in
+ *   external-services.module.js.
+ * @param {{ write(line: string): void }} [options.logStream] Defaults to standard output.
+ * @param {boolean} [options.isSchedulerEnabled] Defaults to true.
+ */
+export async function createApplication(options) {
+  const { config } = options;
+  await verifyDatabase(config.DATABASE_URL);
+
+  const app = await NestFactory.create(AppModule.register(options), {
+    abortOnError: false,
+    bodyParser: false,
+    bufferLogs: true,
+  });
+  app.useLogger(app.get(Logger));
+  app.set('trust proxy', config.TRUST_PROXY);
+  app.set('etag', false);
+  // The web version loads photos from this origin.
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }), disableCaching);
+  app.enableCors({ origin: config.CORS_ORIGINS, maxAge: CORS_PREFLIGHT_MAX_AGE_SECONDS });
+  app.useBodyParser('json', { limit: `${JSON_BODY_LIMIT_KB}kb` });
+  app.useWebSocketAdapter(new PostgresIoAdapter(app));
+  SwaggerModule.setup('docs', app, () => createOpenApiDocument(app));
+  return app;
+}

@@ -1,0 +1,48 @@
+import { Logger } from '@nestjs/common';
+import pg from 'pg';
+import { DatabaseUnavailableException } from '../common/errors/api-exceptions';
+
+export const APPLICATION_ROLE = 'pinekey_app';
+
+const CONNECTION_TIMEOUT_MS = 5_000;
+// Connection exception, transaction rollback, insufficient resources, operator intervention.
+const TRANSIENT_SQLSTATE_CLASSES = ['08', '40', '53', '57'];
+
+const logger = new Logger('ConnectionPool');
+
+// By default pg returns NUMERIC and BIGINT as strings, and shifts DATE by the time zone.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.DATE, String);
+
+export function createPool(poolOptions) {
+  const pool = new pg.Pool({
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    pipeline: true,
+    types,
+    ...poolOptions,
+  });
+  // Without these listeners, a dropped connection terminates the process.
+  const logConnectionError = (error) => logger.warn(`Database connection lost: ${error.message}`);
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+/** Rethrows an error from pg, as a 503 when a retry can succeed. */
+export function rethrowDatabaseError(error) {
+  const isTransient =
+    !(error instanceof pg.DatabaseError) ||
+    TRANSIENT_SQLSTATE_CLASSES.includes(error.code.slice(0, 2));
+  throw isTransient ? new DatabaseUnavailableException(error) : error;
+}
+
+export async function runWithClient(pool, callback) {
+  const client = await pool.connect().catch(rethrowDatabaseError);
+  try {
+    return await callback(client);
+  } finally {
+    client.release();
+  }
+}

@@ -1,0 +1,85 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { Dependencies, Injectable, Logger } from '@nestjs/common';
+import { ConfigService } from '@nestjs/config';
+import { APPLICATION_ROLE, createPool, runWithClient } from './connection-pool';
+import { executeStatement, executeTransaction } from './statements';
+
+const POOL_SIZE = 10;
+const SET_USER_SQL = "SELECT set_config('app.user_id', $1, true)";
+
+/**
+ * Runs SQL as the restricted role, on behalf of the current user. Row-level security decides
+ * what each statement sees. Outside runAsUser, a statement sees what a visitor sees.
+ */
+@Injectable()
+@Dependencies(ConfigService)
+export class DatabaseService {
+  logger = new Logger(DatabaseService.name);
+  contextStorage = new AsyncLocalStorage();
+
+  constructor(configService) {
+    this.pool = createPool({
+      connectionString: configService.get('DATABASE_URL'),
+      options: `-c role=${APPLICATION_ROLE} -c jit=off`,
+      max: POOL_SIZE,
+    });
+  }
+
+  runAsUser(userId, callback) {
+    return this.contextStorage.run({ userId }, callback);
+  }
+
+  /** Every statement inside `callback` joins one transaction, which an error rolls back. */
+  async runInTransaction(callback) {
+    const { userId } = this.contextStorage.getStore();
+    const commitListeners = [];
+    const result = await runWithClient(this.pool, (client) =>
+      executeTransaction(client, async () => {
+        await executeStatement(client, SET_USER_SQL, [userId]);
+        return this.contextStorage.run({ userId, client, commitListeners }, callback);
+      }),
+    );
+    for (const listener of commitListeners) {
+      // The write is committed, so a listener's failure must not fail the request.
+      await Promise.resolve()
+        .then(listener)
+        .catch((error) => this.logger.error(error));
+    }
+    return result;
+  }
+
+  /** Defers a side effect, such as deleting a file, until the current transaction commits. */
+  runAfterCommit(listener) {
+    this.contextStorage.getStore().commitListeners.push(listener);
+  }
+
+  async queryRows(sql, parameters) {
+    const { userId, client: transactionClient } = this.contextStorage.getStore() ?? {};
+    if (transactionClient) {
+      return executeStatement(transactionClient, sql, parameters);
+    }
+    if (!userId) {
+      return executeStatement(this.pool, sql, parameters);
+    }
+    return runWithClient(this.pool, async (client) => {
+      // The connection is pipelined, so these four statements take one round trip.
+      const [, , rows] = await Promise.all([
+        executeStatement(client, 'BEGIN'),
+        executeStatement(client, SET_USER_SQL, [userId]),
+        executeStatement(client, sql, parameters),
+        executeStatement(client, 'COMMIT'),
+      ]);
+      return rows;
+    });
+  }
+
+  /** Returns the first row, or undefined. */
+  async queryRow(sql, parameters) {
+    const [row] = await this.queryRows(sql, parameters);
+    return row;
+  }
+
+  onApplicationShutdown() {
+    return this.pool.end();
+  }
+}

@@ -1,0 +1,6 @@
+import { StringField } from '../../common/fields';
+
+export class HealthDto {
+  @StringField()
+  status;
+}

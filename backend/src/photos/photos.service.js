@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { RecordNotFoundException } from '../common/errors/api-exceptions';
+import { DatabaseService } from '../database/database.service';
+import { encodePhoto } from './photo-encoder';
+import { PhotoStorageService } from './photo-storage.service';
+import { PhotoUrlsService } from './photo-urls.service';
+import { PhotosRepository } from './photos.repository';
+
+@Injectable()
+@Dependencies(PhotosRepository, PhotoStorageService, PhotoUrlsService, DatabaseService)
+export class PhotosService {
+  constructor(photosRepository, photoStorageService, photoUrlsService, database) {
+    this.photosRepository = photosRepository;
+    this.photoStorageService = photoStorageService;
+    this.photoUrlsService = photoUrlsService;
+    this.database = database;
+  }
+
+  /**
+   * Re-encodes and stores an upload, and returns its id. The files are on disk before the row
+   * commits, so a committed row always has its files.
+   *
+   * @param {{ propertyId: string } | { cohostId: string }} parent The current user's own record.
+   */
+  async savePhoto(buffer, parent) {
+    const id = randomUUID();
+    const bufferBySize = await encodePhoto(buffer);
+    await this.photosRepository.insertPhoto({ id, ...parent });
+    await this.photoStorageService.writeFiles(id, bufferBySize);
+    return id;
+  }
+
+  async deletePhotos(photoIds) {
+    const deletedIds = await this.photosRepository.deletePhotos(photoIds);
+    this.database.runAfterCommit(() => this.photoStorageService.deleteFiles(deletedIds));
+  }
+
+  /** A valid signature only identifies the viewer; row-level security decides on each request. */
+  async readPhoto(photoId, { size, signature }) {
+    const viewerId = signature && this.photoUrlsService.readViewerId(photoId, signature);
+    const photo = await this.database.runAsUser(viewerId, () =>
+      this.photosRepository.findPhoto(photoId),
+    );
+    if (!photo) {
+      throw new RecordNotFoundException('photoId');
+    }
+    return this.photoStorageService.readFile(photoId, size);
+  }
+}

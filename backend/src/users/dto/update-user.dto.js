@@ -1,0 +1,16 @@
+import { NotificationKind, Role } from '../../common/enums';
+import { EnumField, PhoneNumberField, StringField } from '../../common/fields';
+
+export class UpdateUserDto {
+  @StringField({ isOptional: true, minLength: 1, maxLength: 80 })
+  displayName;
+
+  @PhoneNumberField({ isOptional: true })
+  phone;
+
+  @EnumField(Role, { isOptional: true, isArray: true, minItems: 1 })
+  roles;
+
+  @EnumField(NotificationKind, { isOptional: true, isArray: true })
+  disabledNotificationKinds;
+}

@@ -1,0 +1,33 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import jestOpenApi from 'jest-openapi';
+import { createOpenApiDocument } from '../../src/common/http/openapi-document';
+import { closeTestDatabase, createTestDatabase, resetTestDatabase } from './database';
+import { startSmtpServer } from './smtp-server';
+import { closeSockets } from './socket-client';
+import { createStrictDocument } from './strict-openapi';
+import { startTestServer, testContext } from './test-server';
+
+const deleteStoredFiles = () => rm(testContext.storageDirectory, { recursive: true, force: true });
+
+beforeAll(async () => {
+  await createTestDatabase();
+  testContext.smtpServer = await startSmtpServer();
+  testContext.storageDirectory = await mkdtemp(path.join(tmpdir(), 'pinekey-test-'));
+  testContext.server = await startTestServer();
+  testContext.openApiDocument = createOpenApiDocument(testContext.server.app);
+  jestOpenApi(createStrictDocument(testContext.openApiDocument));
+});
+
+afterEach(async () => {
+  closeSockets();
+  Object.assign(testContext.smtpServer, { messages: [], isRefusing: false });
+  testContext.logLines.length = 0;
+  await Promise.all([resetTestDatabase(), deleteStoredFiles()]);
+});
+
+afterAll(async () => {
+  await testContext.server?.app.close();
+  await Promise.all([testContext.smtpServer.close(), closeTestDatabase(), deleteStoredFiles()]);
+});

@@ -1,0 +1,16 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 20;
+
+/** Polls `predicate` until it returns a truthy value, and returns that value. */
+export async function waitUntil(predicate, timeoutMs = 20_000) {
+  const deadline = Date.now() + timeoutMs;
+  while (Date.now() < deadline) {
+    const result = await predicate();
+    if (result) {
+      return result;
+    }
+    await delay(POLL_INTERVAL_MS);
+  }
+  throw new Error(`predicate stayed falsy for timeoutMs=${timeoutMs}: ${predicate}`);
+}
