@@ -21,12 +21,11 @@ export class PhotosService {
    * Re-encodes and stores an upload, and returns its id. The files are on disk before the row
    * commits, so a committed row always has its files.
    *
-   * @param {{ propertyId: string } | { cohostId: string }} parent The current user's own record.
+   * Either `propertyId` or `cohostId` names the current user's own record.
    */
-  async savePhoto(buffer, parent) {
-    const id = randomUUID();
+  async savePhoto(buffer, { id = randomUUID(), propertyId, cohostId }) {
     const bufferBySize = await encodePhoto(buffer);
-    await this.photosRepository.insertPhoto({ id, ...parent });
+    await this.photosRepository.insertPhoto({ id, propertyId, cohostId });
     await this.photoStorageService.writeFiles(id, bufferBySize);
     return id;
   }
