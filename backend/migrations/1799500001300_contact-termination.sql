@@ -10,6 +10,15 @@ LANGUAGE sql AS $$
   WHERE property_id = target_property_id AND cohost_id = target_cohost_id AND stage <> 'won';
 $$;
 
+-- The key stays, so a replay still does not repeat the write; it answers with an empty body.
+CREATE FUNCTION erase_idempotent_responses(target_user_id uuid, target_property_id uuid)
+RETURNS void
+LANGUAGE sql AS $$
+  UPDATE idempotency_keys SET response = NULL
+  WHERE user_id = target_user_id
+    AND strpos(request_line || response::text, target_property_id::text) > 0
+$$;
+
 -- Hiding and deletion both call this function, so a co-host cannot tell them apart.
 CREATE FUNCTION terminate_contact(target_property_id uuid, target_cohost_id uuid) RETURNS void
 LANGUAGE sql AS $$
@@ -24,6 +33,9 @@ LANGUAGE sql AS $$
   DELETE FROM notifications
   WHERE property_id = target_property_id
     AND user_id = (SELECT user_id FROM cohost_profiles WHERE id = target_cohost_id);
+
+  SELECT erase_idempotent_responses(user_id, target_property_id)
+  FROM cohost_profiles WHERE id = target_cohost_id;
 $$;
 
 -- Internal: every (property, co-host) pair that has state for the functions above to end.

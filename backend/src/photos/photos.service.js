@@ -31,8 +31,12 @@ export class PhotosService {
   }
 
   async deletePhotos(photoIds) {
-    const deletedIds = await this.photosRepository.deletePhotos(photoIds);
-    this.database.runAfterCommit(() => this.photoStorageService.deleteFiles(deletedIds));
+    this.deleteFilesAfterCommit(await this.photosRepository.deletePhotos(photoIds));
+  }
+
+  /** For photos whose rows the current transaction has deleted. */
+  deleteFilesAfterCommit(photoIds) {
+    this.database.runAfterCommit(() => this.photoStorageService.deleteFiles(photoIds));
   }
 
   /** A valid signature only identifies the viewer; row-level security decides on each request. */
