@@ -51,6 +51,12 @@ export const ErrorCode = {
   "VERSION_CONFLICT": "VERSION_CONFLICT"
 };
 
+export const ModerationStatus = {
+  "PENDING": "pending",
+  "APPROVED": "approved",
+  "REJECTED": "rejected"
+};
+
 export const NotificationKind = {
   "REMINDER": "reminder",
   "LEAD": "lead",
@@ -77,6 +83,11 @@ export const PropertyTier = {
   "STANDARD": "standard",
   "PREMIUM": "premium",
   "LUXURY": "luxury"
+};
+
+export const ReviewRelationship = {
+  "SPOKE": "spoke",
+  "WORKED": "worked"
 };
 
 export const Role = {

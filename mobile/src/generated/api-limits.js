@@ -1,5 +1,16 @@
 // Generated from openapi/openapi.json by `npm run api:generate`.
 
+export const CreateReviewLimits = {
+  "rating": {
+    "minimum": 1,
+    "maximum": 5
+  },
+  "text": {
+    "minLength": 20,
+    "maxLength": 2000
+  }
+};
+
 export const UpdateUserLimits = {
   "displayName": {
     "minLength": 1,
