@@ -96,13 +96,26 @@ ${rows.join(',\n')};
 `;
 }
 
+/** Pennsylvania's other postal towns, which distinguish an outside town from a misspelled one. */
+function listOutsideTownNames(regionTownIds) {
+  const names = Object.keys(censusCounties)
+    .flatMap((name) => zipcodes.findByCounty(name.replace(' County', ''), 'PA'))
+    .map((entry) => zipcodes.find(entry.zipCode).city);
+  return [...new Set(names)].filter((name) => !regionTownIds.includes(createSlug(name))).sort();
+}
+
 const formatJson = (value) => `${JSON.stringify(value).replaceAll('},{', '},\n{')}\n`;
 
 const zips = listRegionZips().map(buildZipEntry);
 const townIds = [...new Set(zips.map((entry) => entry.townId))].sort();
 const towns = townIds.map((townId) => buildTown(townId, zips));
 const counties = REGION_COUNTIES.map(buildCounty);
+const outsideTownNames = listOutsideTownNames(townIds);
+const states = zipcodes.getStates().filter(({ code, name }) => code && name);
 
-writeFileSync('backend/src/generated/region.json', formatJson({ towns, zips }));
+writeFileSync(
+  'backend/src/generated/region.json',
+  formatJson({ towns, zips, states, outsideTownNames }),
+);
 writeFileSync('backend/migrations/1799500000410_town-rows.sql', formatTownRowsSql(towns));
 writeFileSync('mobile/src/generated/region.json', formatJson({ towns, counties }));

@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common';
+import { AddressesController } from './addresses.controller';
+import { AddressesService } from './addresses.service';
 
-@Module({})
+@Module({
+  controllers: [AddressesController],
+  providers: [AddressesService],
+  exports: [AddressesService],
+})
 export class AddressesModule {}

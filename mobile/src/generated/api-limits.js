@@ -11,6 +11,13 @@ export const CreateReviewLimits = {
   }
 };
 
+export const ResolveAddressLimits = {
+  "addressLine": {
+    "minLength": 1,
+    "maxLength": 200
+  }
+};
+
 export const UpdateUserLimits = {
   "displayName": {
     "minLength": 1,

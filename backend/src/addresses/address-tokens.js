@@ -1,0 +1,55 @@
+const WORD_BY_ABBREVIATION = new Map(
+  Object.entries({
+    north: ['n'],
+    south: ['s', 'so'],
+    east: ['e'],
+    west: ['w'],
+    mount: ['mt'],
+    mountain: ['mtn'],
+    lake: ['lk'],
+    center: ['ctr', 'centre'],
+    avenue: ['av', 'ave'],
+    boulevard: ['blvd'],
+    circle: ['cir'],
+    court: ['ct'],
+    drive: ['dr'],
+    highway: ['hwy'],
+    lane: ['ln'],
+    parkway: ['pkwy'],
+    place: ['pl'],
+    road: ['rd'],
+    route: ['rt', 'rte', 'sr'],
+    street: ['st'],
+    terrace: ['ter', 'terr'],
+    trail: ['trl'],
+    turnpike: ['tpke'],
+    unit: ['#', 'apt', 'apartment', 'ste', 'suite'],
+    county: ['co', 'cty'],
+  }).flatMap(([word, abbreviations]) => abbreviations.map((abbreviation) => [abbreviation, word])),
+);
+
+const TOKEN_PATTERN = /#|\d{5}[- ]\d{4}\b|[\p{L}\p{N}]+/gu;
+
+/**
+ * Splits an address into lowercase tokens. `word` is `text` with its abbreviation expanded.
+ * A segment is the text between commas or line breaks.
+ *
+ * @returns {Array<{ text: string, word: string, segmentIndex: number }>}
+ */
+export function tokenizeAddress(addressLine) {
+  return addressLine
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/['’]/g, '')
+    .split(/[,;\n]/)
+    .flatMap((segment, segmentIndex) =>
+      (segment.match(TOKEN_PATTERN) ?? []).map((text) => ({
+        text,
+        word: WORD_BY_ABBREVIATION.get(text) ?? text,
+        segmentIndex,
+      })),
+    );
+}
+
+/** Omits spaces, so that "Mountain Home" equals "Mountainhome" and "P.A." equals "PA". */
+export const buildNameKey = (tokens) => tokens.map((token) => token.word).join('');
