@@ -1,4 +1,23 @@
 import { Module } from '@nestjs/common';
+import { CohostsModule } from '../cohosts/cohosts.module';
+import { PhotoStorageService } from '../photos/photo-storage.service';
+import { PhotosModule } from '../photos/photos.module';
+import { OwnProfileMapper } from './own-profile.mapper';
+import { ProfilePhotoCleanupJob } from './profile-photo-cleanup.job';
+import { ProfilesController } from './profiles.controller';
+import { ProfilesRepository } from './profiles.repository';
+import { ProfilesService } from './profiles.service';
 
-@Module({})
+@Module({
+  imports: [CohostsModule, PhotosModule],
+  controllers: [ProfilesController],
+  providers: [
+    ProfilesService,
+    ProfilesRepository,
+    OwnProfileMapper,
+    ProfilePhotoCleanupJob,
+    PhotoStorageService,
+  ],
+  exports: [OwnProfileMapper],
+})
 export class ProfilesModule {}

@@ -51,6 +51,18 @@ export const ErrorCode = {
   "VERSION_CONFLICT": "VERSION_CONFLICT"
 };
 
+export const FeeModel = {
+  "PERCENT": "percent",
+  "FLAT": "flat",
+  "HOURLY": "hourly"
+};
+
+export const InsuranceStatus = {
+  "NONE": "none",
+  "REPORTED": "reported",
+  "VERIFIED": "verified"
+};
+
 export const ModerationStatus = {
   "PENDING": "pending",
   "APPROVED": "approved",
@@ -69,6 +81,16 @@ export const NotificationKind = {
 export const PhotoSize = {
   "FULL": "full",
   "THUMBNAIL": "thumbnail"
+};
+
+export const ProfileBannerState = {
+  "DRAFT": "draft",
+  "PENDING": "pending",
+  "APPROVED": "approved",
+  "REJECTED": "rejected",
+  "SUSPENDED": "suspended",
+  "CHANGES_IN_REVIEW": "changes_in_review",
+  "CHANGES_REJECTED": "changes_rejected"
 };
 
 export const ProfileStatus = {

@@ -1,5 +1,18 @@
 // Generated from openapi/openapi.json by `npm run api:generate`.
 
+export const ClientReferenceLimits = {
+  "name": {
+    "maxLength": 80
+  },
+  "relation": {
+    "minLength": 1,
+    "maxLength": 80
+  },
+  "contact": {
+    "maxLength": 254
+  }
+};
+
 export const CreateReviewLimits = {
   "rating": {
     "minimum": 1,
@@ -11,10 +24,71 @@ export const CreateReviewLimits = {
   }
 };
 
+export const PublicRatingLimits = {
+  "average": {
+    "minimum": 1,
+    "maximum": 5
+  },
+  "count": {
+    "minimum": 1,
+    "maximum": 100000
+  }
+};
+
 export const ResolveAddressLimits = {
   "addressLine": {
     "minLength": 1,
     "maxLength": 200
+  }
+};
+
+export const UpdatePortfolioItemLimits = {
+  "title": {
+    "minLength": 1,
+    "maxLength": 80
+  },
+  "note": {
+    "maxLength": 300
+  }
+};
+
+export const UpdateProfileLimits = {
+  "businessName": {
+    "maxLength": 60
+  },
+  "about": {
+    "maxLength": 1000
+  },
+  "experienceYears": {
+    "minimum": 0,
+    "maximum": 70
+  },
+  "townIds": {
+    "maxLength": 60,
+    "maxItems": 200
+  },
+  "feeValue": {
+    "minimum": 0.01,
+    "maximum": 100000
+  },
+  "capacityCurrent": {
+    "minimum": 0,
+    "maximum": 1000
+  },
+  "capacityMax": {
+    "minimum": 1,
+    "maximum": 1000
+  },
+  "specialties": {
+    "maxLength": 60,
+    "minLength": 1,
+    "maxItems": 12
+  },
+  "portfolio": {
+    "maxItems": 12
+  },
+  "references": {
+    "maxItems": 5
   }
 };
 
