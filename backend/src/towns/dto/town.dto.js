@@ -1,0 +1,93 @@
+import { CohostPageDto } from '../../cohosts/dto/cohost-page.dto';
+import { County } from '../../common/enums';
+import {
+  DateField,
+  EnumField,
+  IntegerField,
+  NumberField,
+  ObjectField,
+  StringField,
+} from '../../common/fields';
+import { PageType } from '../../common/pagination';
+
+export class LocationCountsDto {
+  @IntegerField()
+  cohostCount;
+
+  @IntegerField({ description: 'The owners looking there, as far as the viewer may know.' })
+  ownerCount;
+}
+
+export class CountyCountsDto extends LocationCountsDto {
+  @EnumField(County)
+  county;
+}
+
+export class TownSummaryDto extends LocationCountsDto {
+  @StringField()
+  id;
+
+  @StringField()
+  name;
+
+  @EnumField(County)
+  county;
+
+  @NumberField()
+  lat;
+
+  @NumberField()
+  lng;
+}
+
+export class TownDirectoryDto extends PageType(TownSummaryDto) {
+  @ObjectField(CountyCountsDto, {
+    isArray: true,
+    description: 'Distinct counts, which differ from the sum of the county’s towns.',
+  })
+  counties;
+
+  @ObjectField(LocationCountsDto)
+  region;
+}
+
+/** Percentages of booking revenue. */
+export class TypicalFeeDto {
+  @NumberField()
+  lowerQuartile;
+
+  @NumberField()
+  median;
+
+  @NumberField()
+  upperQuartile;
+
+  @IntegerField({ description: 'The town’s co-hosts who charge a percentage.' })
+  cohostCount;
+}
+
+export class TownDto extends TownSummaryDto {
+  @IntegerField({ isNullable: true })
+  listingCount;
+
+  @NumberField({ isNullable: true })
+  avgDailyRate;
+
+  @NumberField({ isNullable: true })
+  occupancyPct;
+
+  @StringField({ isNullable: true })
+  statsSource;
+
+  @DateField({ isNullable: true, description: 'The five statistics fields are null together.' })
+  statsAsOf;
+
+  @ObjectField(TypicalFeeDto, {
+    isNullable: true,
+    description: 'Null until five co-hosts there charge a percentage.',
+  })
+  typicalFee;
+
+  @ObjectField(CohostPageDto, { description: 'Continues at `GET /cohosts?townId`.' })
+  cohosts;
+}
