@@ -24,6 +24,7 @@ const WORD_BY_ABBREVIATION = new Map(
     trail: ['trl'],
     turnpike: ['tpke'],
     unit: ['#', 'apt', 'apartment', 'ste', 'suite'],
+    pennsylvania: ['penna'],
     county: ['co', 'cty'],
   }).flatMap(([word, abbreviations]) => abbreviations.map((abbreviation) => [abbreviation, word])),
 );
@@ -53,3 +54,11 @@ export function tokenizeAddress(addressLine) {
 
 /** Omits spaces, so that "Mountain Home" equals "Mountainhome" and "P.A." equals "PA". */
 export const buildNameKey = (tokens) => tokens.map((token) => token.word).join('');
+
+/** "State Route 590, Apt #2" equals "Rt 590 #2". */
+export const buildStreetKey = (tokens) =>
+  tokens
+    .map((token) => token.word)
+    .join(' ')
+    .replace(/\b(state|pa|us) route\b/, 'route')
+    .replace('unit unit', 'unit');

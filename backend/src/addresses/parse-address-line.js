@@ -1,6 +1,6 @@
 import { County } from '../common/enums';
 import region from '../generated/region.json';
-import { buildNameKey, tokenizeAddress } from './address-tokens';
+import { buildNameKey, buildStreetKey, tokenizeAddress } from './address-tokens';
 
 const MAX_NAME_TOKEN_COUNT = 4;
 const ZIP_PATTERN = /^(\d{5})([- ]?\d{4})?$/;
@@ -9,7 +9,17 @@ const NAME_PREFIXES = new Set(['new', 'old', 'upper', 'lower']);
 const DIRECTIONS = new Set(['north', 'south', 'east', 'west']);
 // Each of these also ends a street address: "Ct" for Court, "NE" for Northeast.
 const AMBIGUOUS_STATE_CODES = new Set(['al', 'co', 'ct', 'fl', 'la', 'mt', 'ne', 'wy']);
-const STREET_TYPES = new Set(['avenue', 'boulevard', 'drive', 'lane', 'road', 'route', 'street']);
+const STREET_TYPES = new Set([
+  'avenue',
+  'boulevard',
+  'drive',
+  'highway',
+  'lane',
+  'road',
+  'route',
+  'street',
+  'turnpike',
+]);
 
 const indexByName = (entries) =>
   new Map(entries.map(([name, value]) => [buildNameKey(tokenizeAddress(name)), value]));
@@ -103,7 +113,7 @@ function parseTokens(tokens, components) {
       return parseTokens(tokens.slice(0, match.startIndex), { ...components, [name]: match.value });
     }
   }
-  return { ...components, street: tokens.map((token) => token.word).join(' ') };
+  return { ...components, street: buildStreetKey(tokens) };
 }
 
 /**

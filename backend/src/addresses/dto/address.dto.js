@@ -1,8 +1,10 @@
 import { County } from '../../common/enums';
 import { BooleanField, EnumField, NumberField, StringField } from '../../common/fields';
 
+export const MAX_ADDRESS_LENGTH = 200;
+
 export class ResolveAddressDto {
-  @StringField({ minLength: 1, maxLength: 200 })
+  @StringField({ minLength: 1, maxLength: MAX_ADDRESS_LENGTH })
   addressLine;
 }
 
