@@ -6,22 +6,57 @@ import { ErrorCode } from './errors/error-code';
 const REASON =
   'Please leave out e-mail addresses and phone numbers. You can share them in a conversation.';
 
-const linkify = new LinkifyIt();
-const matchLinks = (text) => linkify.match(text) ?? [];
-const isEmailMatch = (match) => match.schema === 'mailto:';
+const EMAIL_PATTERNS = [
+  /[\w.%+-]{1,64}@(?:[a-z\d-]+\.)+[a-z]{2,}/gi,
+  // "dana @ example.com", "dana (at) example (dot) com"
+  /[\w.%+-]{1,64}(?: @ | ?[([]at[)\]] ?)[a-z\d-]+(?:\.| dot | ?[([]dot[)\]] ?)(?:com|net|org)\b/gi,
+  /[\w.%+-]{1,64} at [a-z\d-]+ dot (?:com|net|org)\b/gi,
+];
+
+// libphonenumber's US matcher accepts prices such as "215/350/1200", and can miss a number that
+// has other digits beside it, as in "570 555 0142 24/7".
+const US_PHONE_PATTERNS = [
+  /(?<![\d$])(?:\+?1[\s.-]?)?(?:\([2-9]\d\d\)|[2-9]\d\d)[\s./\p{Pd}]{0,3}\d{3}[\s.\p{Pd}]{0,3}\d{4}(?!\d)/gu,
+  /\b(?:\d[ .-]){9,10}\d\b/g,
+  // Without an area code, only the words before it distinguish a number from a price range.
+  /(?<=\b(?:call|text|phone|cell|tel)(?: me| us)?(?: at| on| is)?:? )[2-9]\d\d[.-]\d{4}\b/gi,
+];
+
+const linkify = new LinkifyIt({ fuzzyEmail: false }).tlds(
+  ['app', 'homes', 'host', 'house', 'link', 'online', 'properties', 'rentals', 'site', 'vacations'],
+  true,
+);
+const EXPLICIT_LINK_PATTERN = /^www\.|\/|\.(?:com|org|biz|io)$/i;
+// A missing space after a full stop looks like a domain: "hot tub.It", "lake.House", "tub.it".
+const SENTENCE_START_PATTERN =
+  /\.(?:[A-Z][a-z]+|ac|am|as|at|be|by|do|id|im|in|is|it|mt|my|no|pa|pm|ps|so|st|to|tv)$/;
+// These name a booking channel and identify no property.
+const CHANNEL_NAME_PATTERN = /^(?:airbnb|booking|expedia|hotels|vrbo)\.com$/i;
+
+const isLink = (candidate) =>
+  !CHANNEL_NAME_PATTERN.test(candidate) &&
+  (EXPLICIT_LINK_PATTERN.test(candidate) || !SENTENCE_START_PATTERN.test(candidate));
+
+const matchPatterns = (text, patterns) => patterns.flatMap((pattern) => text.match(pattern) ?? []);
 
 /** Returns the web links in `text`, as written. */
-export const findLinks = (text) =>
-  matchLinks(text)
-    .filter((match) => !isEmailMatch(match))
-    .map((match) => match.raw);
+export function findLinks(text) {
+  const candidates = (linkify.match(text) ?? []).map((match) => match.raw);
+  return [...new Set(candidates.filter(isLink))];
+}
+
+function findPhoneNumbers(text) {
+  const internationalNumbers = findPhoneNumbersInText(text)
+    .filter(({ number }) => number.countryCallingCode !== '1')
+    .map(({ startsAt, endsAt }) => text.slice(startsAt, endsAt));
+  // A listing id in a link can have ten digits.
+  const prose = findLinks(text).reduce((rest, link) => rest.replaceAll(link, ','), text);
+  return [...matchPatterns(prose, US_PHONE_PATTERNS), ...internationalNumbers];
+}
 
 /** Returns the e-mail addresses and phone numbers in `text`, as written. */
 export const findContactDetails = (text) => [
-  ...matchLinks(text)
-    .filter(isEmailMatch)
-    .map((match) => match.raw),
-  ...findPhoneNumbersInText(text, 'US').map((match) => text.slice(match.startsAt, match.endsAt)),
+  ...new Set([...matchPatterns(text, EMAIL_PATTERNS), ...findPhoneNumbers(text)]),
 ];
 
 /** @param {Record<string, string|null|undefined>} textByField */
