@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common';
+import { BlocksController } from './blocks.controller';
+import { BlocksRepository } from './blocks.repository';
+import { BlocksService } from './blocks.service';
 
-@Module({})
+@Module({
+  controllers: [BlocksController],
+  providers: [BlocksService, BlocksRepository],
+})
 export class BlocksModule {}

@@ -6,11 +6,25 @@ import { PrivilegedDatabaseService } from '../database/privileged-database.servi
 
 const logger = new Logger('PostgresIoAdapter');
 
+/**
+ * The adapter never releases a LISTEN connection that the database dropped. Each outage would take
+ * one slot of the pool permanently, and shutdown would wait for that slot forever.
+ */
+const createReleasingPool = (pool) => ({
+  query: (sql, parameters) => pool.query(sql, parameters),
+  async connect() {
+    const client = await pool.connect();
+    client.once('end', () => client.release(true));
+    return client;
+  },
+});
+
 /** Relays socket events between server processes through PostgreSQL. */
 export class PostgresIoAdapter extends IoAdapter {
   constructor(app) {
-    super(app);
-    this.pool = app.get(PrivilegedDatabaseService).pool;
+    // One handler at a time for each socket and event, so messages are stored in the order sent.
+    super(app, { maxConcurrentMessages: 1 });
+    this.pool = createReleasingPool(app.get(PrivilegedDatabaseService).pool);
   }
 
   createIOServer(port, options) {

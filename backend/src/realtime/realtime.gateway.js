@@ -11,7 +11,13 @@ const getSessionRoom = (sessionId) => `session:${sessionId}`;
 const readToken = ({ headers, auth }) =>
   headers.authorization?.replace(/^Bearer /i, '') ?? auth.token;
 
-/** Authenticates sockets and addresses them by user or session, across all server processes. */
+// Unlike socket.disconnect(), this makes the client reconnect, authenticate again and catch up.
+const closeTransport = (socket) => socket?.conn.close();
+
+/**
+ * Authenticates sockets and addresses them by user or session. A method with `Local` in its name
+ * covers this process; the others cover all server processes.
+ */
 @WebSocketGateway()
 @Dependencies(SessionsService)
 export class RealtimeGateway {
@@ -50,5 +56,22 @@ export class RealtimeGateway {
 
   disconnectSession(sessionId) {
     this.server.in(getSessionRoom(sessionId)).disconnectSockets(true);
+  }
+
+  hasLocalSocket(userId) {
+    return this.server.sockets.adapter.rooms.has(getUserRoom(userId));
+  }
+
+  emitToLocalSockets(userId, eventName, payload) {
+    this.server.local.to(getUserRoom(userId)).emit(eventName, payload);
+  }
+
+  resetLocalConnections() {
+    this.server.sockets.sockets.forEach(closeTransport);
+  }
+
+  resetLocalUserConnections(userId) {
+    const { adapter, sockets } = this.server.sockets;
+    adapter.rooms.get(getUserRoom(userId))?.forEach((id) => closeTransport(sockets.get(id)));
   }
 }

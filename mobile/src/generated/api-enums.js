@@ -63,6 +63,12 @@ export const InsuranceStatus = {
   "VERIFIED": "verified"
 };
 
+export const MessageKind = {
+  "TEXT": "text",
+  "PITCH": "pitch",
+  "QUOTE_REQUEST": "quote_request"
+};
+
 export const ModerationStatus = {
   "PENDING": "pending",
   "APPROVED": "approved",
@@ -81,6 +87,22 @@ export const NotificationKind = {
 export const PhotoSize = {
   "FULL": "full",
   "THUMBNAIL": "thumbnail"
+};
+
+export const PitchAction = {
+  "READ": "read",
+  "DECLINED": "declined",
+  "ACCEPTED": "accepted",
+  "WITHDRAWN": "withdrawn"
+};
+
+export const PitchStatus = {
+  "SENT": "sent",
+  "READ": "read",
+  "DECLINED": "declined",
+  "ACCEPTED": "accepted",
+  "WITHDRAWN": "withdrawn",
+  "CLOSED": "closed"
 };
 
 export const ProfileBannerState = {

@@ -42,6 +42,17 @@ export const ResolveAddressLimits = {
   }
 };
 
+export const SendMessageLimits = {
+  "clientId": {
+    "minLength": 1,
+    "maxLength": 128
+  },
+  "body": {
+    "minLength": 1,
+    "maxLength": 4000
+  }
+};
+
 export const UpdatePortfolioItemLimits = {
   "title": {
     "minLength": 1,

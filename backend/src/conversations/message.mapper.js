@@ -1,0 +1,18 @@
+import { toPitch } from '../pitches/pitch.mapper';
+
+export const toMessagePreview = (row) => ({
+  id: row.messageId,
+  sequence: row.sequence,
+  senderRole: row.senderRole,
+  kind: row.kind,
+  body: row.body,
+  sentAt: row.sentAt,
+});
+
+export const toMessage = (row) => ({
+  ...toMessagePreview(row),
+  conversationId: row.conversationId,
+  clientId: row.clientId,
+  pitch: toPitch(row, row.viewerRole),
+  quoteRequest: row.quoteRequestId && { id: row.quoteRequestId, note: row.quoteRequestNote },
+});

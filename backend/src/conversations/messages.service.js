@@ -1,0 +1,47 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { RecordNotFoundException } from '../common/errors/api-exceptions';
+import { buildPage } from '../common/pagination';
+import { toMessage } from './message.mapper';
+import { MessagesRepository } from './messages.repository';
+
+@Injectable()
+@Dependencies(MessagesRepository)
+export class MessagesService {
+  constructor(messagesRepository) {
+    this.messagesRepository = messagesRepository;
+  }
+
+  async listMessages(conversationId, pageQueryDto) {
+    const lastSequence = await this.messagesRepository.findLastSequence(conversationId);
+    if (lastSequence === undefined) {
+      throw new RecordNotFoundException('conversationId');
+    }
+    const rows = await this.messagesRepository.listMessages(
+      conversationId,
+      lastSequence,
+      pageQueryDto,
+    );
+    return buildPage(rows, {
+      limit: pageQueryDto.limit,
+      getSortKey: (row) => [row.sequence],
+      toItem: toMessage,
+    });
+  }
+
+  async getMessage(messageId) {
+    const row = await this.messagesRepository.findMessage(messageId);
+    if (!row) {
+      throw new RecordNotFoundException('messageId');
+    }
+    return toMessage(row);
+  }
+
+  async sendMessage(sendMessageDto) {
+    const { id } = await this.messagesRepository.insertMessage(sendMessageDto);
+    return this.getMessage(id);
+  }
+
+  markRead(markReadDto) {
+    return this.messagesRepository.markRead(markReadDto);
+  }
+}
