@@ -29,6 +29,7 @@ CREATE TABLE sessions (
   last_used_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON sessions (user_id);
+CREATE INDEX ON sessions (last_used_at);
 
 -- SECURITY DEFINER, because a plain subquery would recurse inside the policy on users.
 CREATE FUNCTION is_current_user_staff() RETURNS boolean

@@ -4,6 +4,7 @@ import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
 import { LoggerModule } from 'nestjs-pino';
 import { AddressesModule } from './addresses/addresses.module';
+import { AccessGuard } from './auth/access.guard';
 import { AuthModule } from './auth/auth.module';
 import { SessionGuard } from './auth/session.guard';
 import { BlocksModule } from './blocks/blocks.module';
@@ -27,6 +28,8 @@ import { PitchesModule } from './pitches/pitches.module';
 import { ProfilesModule } from './profiles/profiles.module';
 import { PropertiesModule } from './properties/properties.module';
 import { QuoteRequestsModule } from './quote-requests/quote-requests.module';
+import { RateLimitGuard } from './rate-limits/rate-limit.guard';
+import { RateLimitsModule } from './rate-limits/rate-limits.module';
 import { RealtimeModule } from './realtime/realtime.module';
 import { ReportsModule } from './reports/reports.module';
 import { ReviewsModule } from './reviews/reviews.module';
@@ -38,6 +41,7 @@ import { UsersModule } from './users/users.module';
   imports: [
     DatabaseModule,
     RealtimeModule,
+    RateLimitsModule,
     HealthModule,
     AuthModule,
     UsersModule,
@@ -61,7 +65,10 @@ import { UsersModule } from './users/users.module';
     ImportsModule,
   ],
   providers: [
+    // Guards run in this order, so a request that AccessGuard refuses still counts toward a limit.
     { provide: APP_GUARD, useClass: SessionGuard },
+    { provide: APP_GUARD, useClass: RateLimitGuard },
+    { provide: APP_GUARD, useClass: AccessGuard },
     { provide: APP_INTERCEPTOR, useClass: FileUploadInterceptor },
     { provide: APP_INTERCEPTOR, useClass: TransactionInterceptor },
     { provide: APP_PIPE, useValue: validationPipe },

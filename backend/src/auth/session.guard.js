@@ -1,10 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { AuthGuard } from '@nestjs/passport';
-import { AccessDeniedException, SessionRequiredException } from '../common/errors/api-exceptions';
-import { ACCESS_LEVEL_KEY, AccessLevel } from './access-decorators';
+import { AccessLevel, getAccessLevel } from './access-decorators';
 
-/** The global guard. A public route still identifies a caller who sends a token. */
+/** Sets `request.user` from a valid bearer token. AccessGuard decides whether one is required. */
 @Injectable()
 @Dependencies(Reflector)
 export class SessionGuard extends AuthGuard('bearer') {
@@ -13,30 +12,16 @@ export class SessionGuard extends AuthGuard('bearer') {
     this.reflector = reflector;
   }
 
-  async canActivate(context) {
-    const request = context.switchToHttp().getRequest();
-    const accessLevel = this.reflector.getAllAndOverride(ACCESS_LEVEL_KEY, [
-      context.getHandler(),
-      context.getClass(),
-    ]);
-    if (accessLevel === AccessLevel.PUBLIC && !request.headers.authorization) {
-      return true;
-    }
-
-    await super.canActivate(context);
-    if (accessLevel === AccessLevel.STAFF && !request.user.isStaff) {
-      throw new AccessDeniedException({
-        message: 'The route requires isStaff=true',
-        reason: 'Only the Pinekey team can do this.',
-      });
-    }
-    return true;
+  canActivate(context) {
+    const hasHeader = Boolean(context.switchToHttp().getRequest().headers.authorization);
+    const isAnonymous = getAccessLevel(this.reflector, context) === AccessLevel.ANONYMOUS;
+    return hasHeader && !isAnonymous ? super.canActivate(context) : true;
   }
 
   handleRequest(error, user) {
-    if (error || !user) {
-      throw error ?? new SessionRequiredException();
+    if (error) {
+      throw error;
     }
-    return user;
+    return user || undefined;
   }
 }

@@ -13,6 +13,7 @@ export class SessionStrategy extends PassportStrategy(Strategy) {
 
   validate(request, token) {
     // passport-http-bearer also reads `access_token` from the URL, where proxies would log it.
-    return request.headers.authorization ? this.sessionsService.findUserByToken(token) : null;
+    const isFromHeader = /^Bearer \S/i.test(request.headers.authorization);
+    return isFromHeader ? this.sessionsService.findUserByToken(token) : null;
   }
 }

@@ -5,6 +5,6 @@ import { SessionsService } from './sessions.service';
 
 @Module({
   providers: [SessionsService, SessionsRepository, SessionStrategy],
-  exports: [SessionsService],
+  exports: [SessionsService, SessionsRepository],
 })
 export class SessionsModule {}

@@ -35,4 +35,14 @@ export class SessionsRepository {
       [sessionId],
     );
   }
+
+  async deleteSession(sessionId) {
+    await this.privilegedDatabase.queryRows('DELETE FROM sessions WHERE id = $1', [sessionId]);
+  }
+
+  deleteIdleSessions() {
+    return this.privilegedDatabase.queryRows(
+      `DELETE FROM sessions WHERE last_used_at <= now() - ${IDLE_TIMEOUT} RETURNING id`,
+    );
+  }
 }

@@ -20,6 +20,7 @@ export const ErrorCode = {
   "SELF_ACTION": "SELF_ACTION",
   "SESSION_REQUIRED": "SESSION_REQUIRED",
   "TEXT_HAS_CONTACT_DETAILS": "TEXT_HAS_CONTACT_DETAILS",
+  "IDENTITY_EMAIL_UNVERIFIED": "IDENTITY_EMAIL_UNVERIFIED",
   "IDENTITY_TOKEN_INVALID": "IDENTITY_TOKEN_INVALID",
   "IDENTITY_PROVIDER_UNAVAILABLE": "IDENTITY_PROVIDER_UNAVAILABLE",
   "MAIL_UNAVAILABLE": "MAIL_UNAVAILABLE",
@@ -55,6 +56,11 @@ export const FeeModel = {
   "PERCENT": "percent",
   "FLAT": "flat",
   "HOURLY": "hourly"
+};
+
+export const IdentityProvider = {
+  "APPLE": "apple",
+  "GOOGLE": "google"
 };
 
 export const InsuranceStatus = {

@@ -24,6 +24,20 @@ export const CreateReviewLimits = {
   }
 };
 
+export const PlatformSignInLimits = {
+  "identityToken": {
+    "minLength": 1,
+    "maxLength": 8000
+  },
+  "nonce": {
+    "minLength": 1,
+    "maxLength": 256
+  },
+  "displayName": {
+    "maxLength": 80
+  }
+};
+
 export const PublicRatingLimits = {
   "average": {
     "minimum": 1,
@@ -32,6 +46,12 @@ export const PublicRatingLimits = {
   "count": {
     "minimum": 1,
     "maximum": 100000
+  }
+};
+
+export const RequestSignInCodeLimits = {
+  "email": {
+    "maxLength": 254
   }
 };
 
@@ -110,5 +130,15 @@ export const UpdateUserLimits = {
   },
   "roles": {
     "minItems": 1
+  }
+};
+
+export const VerifySignInCodeLimits = {
+  "email": {
+    "maxLength": 254
+  },
+  "code": {
+    "minLength": 6,
+    "maxLength": 6
   }
 };

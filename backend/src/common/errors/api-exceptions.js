@@ -35,6 +35,18 @@ export class SessionRequiredException extends ApiException {
   }
 }
 
+export class SignInRefusedException extends ApiException {
+  constructor(details) {
+    super({ statusCode: 401, ...details });
+  }
+}
+
+export class RateLimitedException extends ApiException {
+  constructor({ message, reason }) {
+    super({ statusCode: 429, code: ErrorCode.RATE_LIMITED, message, reason });
+  }
+}
+
 export class AccessDeniedException extends ApiException {
   constructor({ code = ErrorCode.ACCESS_DENIED, message, reason }) {
     super({ statusCode: 403, code, message, reason });

@@ -17,6 +17,7 @@ export const ErrorCode = defineEnum('ErrorCode', [
   'TEXT_HAS_CONTACT_DETAILS',
 
   // Sign-in
+  'IDENTITY_EMAIL_UNVERIFIED',
   'IDENTITY_TOKEN_INVALID',
   'IDENTITY_PROVIDER_UNAVAILABLE',
   'MAIL_UNAVAILABLE',

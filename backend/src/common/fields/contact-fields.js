@@ -1,6 +1,6 @@
-// Field decorators that accept links and phone numbers as people type them. A blank means null.
+// Field decorators that accept contact details as people type them. A blank means null.
 import { Transform } from 'class-transformer';
-import { IsUrl, ValidateBy } from 'class-validator';
+import { IsEmail, IsUrl, NotContains, ValidateBy } from 'class-validator';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { defineField } from './define-field';
 
@@ -54,3 +54,21 @@ export const PhoneNumberField = (options) =>
     ],
     { isNullable: true, ...options },
   );
+
+const MAX_EMAIL_LENGTH = 254;
+const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}/gu;
+
+/** One e-mail address, stored in lower case. */
+export function EmailField(options = {}) {
+  const message = 'Enter an e-mail address such as name@example.com.';
+  return defineField(
+    { type: String, format: 'email', maxLength: MAX_EMAIL_LENGTH },
+    [
+      NormalizeText((text) => text.replace(INVISIBLE_CHARACTER_PATTERN, '').trim().toLowerCase()),
+      IsEmail({ allow_utf8_local_part: false }, { message }),
+      // A quoted local part can contain a second address, which mail software may deliver to.
+      NotContains('"', { message }),
+    ],
+    options,
+  );
+}
