@@ -1,5 +1,10 @@
 // Generated from openapi/openapi.json by `npm run api:generate`.
 
+export const CostInput = {
+  "REVENUE": "revenue",
+  "MONTHLY_HOURS": "monthly_hours"
+};
+
 export const County = {
   "MONROE": "Monroe",
   "CARBON": "Carbon",
@@ -67,6 +72,14 @@ export const InsuranceStatus = {
   "NONE": "none",
   "REPORTED": "reported",
   "VERIFIED": "verified"
+};
+
+export const LeadStage = {
+  "NEW": "new",
+  "PITCHED": "pitched",
+  "IN_TALKS": "in_talks",
+  "WON": "won",
+  "LOST": "lost"
 };
 
 export const MessageKind = {

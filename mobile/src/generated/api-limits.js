@@ -13,6 +13,38 @@ export const ClientReferenceLimits = {
   }
 };
 
+export const CreatePitchLimits = {
+  "body": {
+    "minLength": 1,
+    "maxLength": 4000
+  },
+  "services": {
+    "minItems": 1
+  },
+  "feeValue": {
+    "minimum": 0.01,
+    "maximum": 100000
+  },
+  "setupFee": {
+    "minimum": 0,
+    "maximum": 100000
+  },
+  "noticeDays": {
+    "minimum": 0,
+    "maximum": 365
+  },
+  "estimatedMonthlyHours": {
+    "minimum": 0.5,
+    "maximum": 744
+  }
+};
+
+export const CreateQuoteRequestLimits = {
+  "note": {
+    "maxLength": 4000
+  }
+};
+
 export const CreateReviewLimits = {
   "rating": {
     "minimum": 1,
