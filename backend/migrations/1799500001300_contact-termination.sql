@@ -44,6 +44,8 @@ SELECT property_id, cohost_id FROM conversations
 UNION
 SELECT property_id, cohost_id FROM leads
 UNION
+SELECT id, revealed_to_cohost_id FROM properties WHERE revealed_to_cohost_id IS NOT NULL
+UNION
 SELECT notification.property_id, cohost.id
 FROM notifications AS notification
 JOIN cohost_profiles AS cohost USING (user_id)

@@ -3,7 +3,7 @@ import { ApiOkResponse } from '@nestjs/swagger';
 import { CurrentUser, TypedQuery, UuidParam } from '../common/http/parameter-decorators';
 import { CardsService } from './cards.service';
 import { PropertyCardQueryDto } from './dto/property-card-query.dto';
-import { PropertyCardDto, PropertyCardPageDto } from './dto/property-card.dto';
+import { PropertyCardDetailDto, PropertyCardPageDto } from './dto/property-card.dto';
 
 @Controller('property-cards')
 @Dependencies(CardsService)
@@ -20,7 +20,7 @@ export class CardsController {
   }
 
   @Get(':propertyId')
-  @ApiOkResponse({ type: PropertyCardDto })
+  @ApiOkResponse({ type: PropertyCardDetailDto })
   @Bind(CurrentUser(), UuidParam('propertyId'))
   getCard(user, propertyId) {
     return this.cardsService.getCard(user, propertyId);

@@ -9,6 +9,6 @@ import { PropertyCardMapper } from './property-card.mapper';
   imports: [PhotosModule],
   controllers: [CardsController],
   providers: [CardsService, CardsRepository, PropertyCardMapper],
-  exports: [PropertyCardMapper],
+  exports: [CardsService, PropertyCardMapper],
 })
 export class CardsModule {}

@@ -26,6 +26,20 @@ export class CardsService {
     if (!row) {
       throw new PropertyAccessDeniedException();
     }
+    return {
+      ...this.propertyCardMapper.toCard(row, user.id),
+      canPitch: row.pitchRefusalReason === null,
+      pitchRefusalReason: row.pitchRefusalReason,
+      conversationId: row.conversationId,
+      isRevealed: row.isRevealed,
+    };
+  }
+
+  async previewCard(user, propertyId, cardPreviewQueryDto) {
+    const row = await this.cardsRepository.findCardPreview(propertyId, cardPreviewQueryDto);
+    if (!row) {
+      throw new PropertyAccessDeniedException();
+    }
     return this.propertyCardMapper.toCard(row, user.id);
   }
 }

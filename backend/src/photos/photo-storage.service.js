@@ -1,4 +1,4 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
@@ -7,6 +7,7 @@ import { ErrorCode } from '../common/errors/error-code';
 import { PhotoSize } from './dto/photo.dto';
 
 const PHOTO_SIZES = Object.values(PhotoSize);
+const FILE_NAME_PATTERN = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})-\w+\.jpg$/;
 
 function throwStorageUnavailable(cause) {
   throw new ApiException({
@@ -30,8 +31,12 @@ export class PhotoStorageService {
     return path.join(this.directory, `${photoId}-${size}.jpg`);
   }
 
-  async writeFiles(photoId, bufferBySize) {
+  async createDirectory() {
     await mkdir(this.directory, { recursive: true, mode: 0o700 }).catch(throwStorageUnavailable);
+  }
+
+  async writeFiles(photoId, bufferBySize) {
+    await this.createDirectory();
     const writes = PHOTO_SIZES.map((size) =>
       writeFile(this.getFilePath(photoId, size), bufferBySize[size], { mode: 0o600, flush: true }),
     );
@@ -40,6 +45,17 @@ export class PhotoStorageService {
 
   readFile(photoId, size) {
     return readFile(this.getFilePath(photoId, size)).catch(throwStorageUnavailable);
+  }
+
+  async readFiles(photoId) {
+    const entries = PHOTO_SIZES.map(async (size) => [size, await this.readFile(photoId, size)]);
+    return Object.fromEntries(await Promise.all(entries));
+  }
+
+  async listPhotoIds() {
+    await this.createDirectory();
+    const fileNames = await readdir(this.directory);
+    return [...new Set(fileNames.flatMap((name) => name.match(FILE_NAME_PATTERN)?.[1] ?? []))];
   }
 
   async deleteFiles(photoIds) {

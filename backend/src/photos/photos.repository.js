@@ -12,9 +12,11 @@ export class PhotosRepository {
     return this.database.queryRow('SELECT id FROM photos WHERE id = $1', [photoId]);
   }
 
-  async insertPhoto({ id, propertyId, cohostId }) {
-    await this.database.queryRows(
-      'INSERT INTO photos (id, property_id, cohost_id) VALUES ($1, $2, $3)',
+  /** Returns undefined when `id` is in use. */
+  insertPhoto({ id, propertyId, cohostId }) {
+    return this.database.queryRow(
+      `INSERT INTO photos (id, property_id, cohost_id) VALUES ($1, $2, $3)
+       ON CONFLICT DO NOTHING RETURNING id`,
       [id, propertyId, cohostId],
     );
   }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { RecordNotFoundException } from '../common/errors/api-exceptions';
+import { InvalidFieldException, RecordNotFoundException } from '../common/errors/api-exceptions';
 import { DatabaseService } from '../database/database.service';
 import { encodePhoto } from './photo-encoder';
 import { PhotoStorageService } from './photo-storage.service';
@@ -18,16 +18,31 @@ export class PhotosService {
   }
 
   /**
-   * Re-encodes and stores an upload, and returns its id. The files are on disk before the row
-   * commits, so a committed row always has its files.
+   * Re-encodes and stores an upload, and returns its id.
    *
    * Either `propertyId` or `cohostId` names the current user's own record.
    */
-  async savePhoto(buffer, { id = randomUUID(), propertyId, cohostId }) {
-    const bufferBySize = await encodePhoto(buffer);
-    await this.photosRepository.insertPhoto({ id, propertyId, cohostId });
-    await this.photoStorageService.writeFiles(id, bufferBySize);
-    return id;
+  async savePhoto(buffer, { id, propertyId, cohostId }) {
+    return this.storePhoto(await encodePhoto(buffer), { id, propertyId, cohostId });
+  }
+
+  /** Returns the id of the copy. The caller has checked access to `sourcePhotoId`. */
+  async copyPhoto(sourcePhotoId, { propertyId }) {
+    return this.storePhoto(await this.photoStorageService.readFiles(sourcePhotoId), { propertyId });
+  }
+
+  /** The files are on disk before the row commits, so a committed row always has its files. */
+  async storePhoto(bufferBySize, { id = randomUUID(), propertyId, cohostId }) {
+    const photo = await this.photosRepository.insertPhoto({ id, propertyId, cohostId });
+    if (!photo) {
+      throw new InvalidFieldException({
+        field: 'id',
+        message: `id=${id} cannot be used for a new photo`,
+        reason: 'We couldn’t save that photo. Please add it again.',
+      });
+    }
+    await this.photoStorageService.writeFiles(photo.id, bufferBySize);
+    return photo.id;
   }
 
   async deletePhotos(photoIds) {

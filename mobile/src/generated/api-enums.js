@@ -82,6 +82,11 @@ export const LeadStage = {
   "LOST": "lost"
 };
 
+export const LocationPrecision = {
+  "TOWN": "town",
+  "COUNTY": "county"
+};
+
 export const MessageKind = {
   "TEXT": "text",
   "PITCH": "pitch",
@@ -140,6 +145,29 @@ export const ProfileStatus = {
   "APPROVED": "approved",
   "REJECTED": "rejected",
   "SUSPENDED": "suspended"
+};
+
+export const PropertyAction = {
+  "PUBLISH": "publish",
+  "PAUSE": "pause",
+  "RESUME": "resume",
+  "CLOSE": "close",
+  "REOPEN": "reopen"
+};
+
+export const PropertyClaimStatus = {
+  "NONE": "none",
+  "PENDING": "pending",
+  "APPROVED": "approved",
+  "REJECTED": "rejected"
+};
+
+export const PropertyStatus = {
+  "DRAFT": "draft",
+  "SEEKING": "seeking",
+  "PAUSED": "paused",
+  "MATCHED": "matched",
+  "CLOSED": "closed"
 };
 
 export const PropertyTier = {

@@ -39,6 +39,60 @@ export const CreatePitchLimits = {
   }
 };
 
+export const CreatePrivateCopyLimits = {
+  "brief": {
+    "maxLength": 2000
+  },
+  "hiddenCohostIds": {
+    "maxItems": 500
+  }
+};
+
+export const CreatePropertyLimits = {
+  "title": {
+    "minLength": 1,
+    "maxLength": 100
+  },
+  "addressLine": {
+    "minLength": 1,
+    "maxLength": 200
+  },
+  "lat": {
+    "minimum": 40.5,
+    "maximum": 42.2
+  },
+  "lng": {
+    "minimum": -76.3,
+    "maximum": -74.5
+  },
+  "bedrooms": {
+    "minimum": 0,
+    "maximum": 50
+  },
+  "baths": {
+    "minimum": 0,
+    "maximum": 50
+  },
+  "sleeps": {
+    "minimum": 1,
+    "maximum": 100
+  },
+  "brief": {
+    "maxLength": 2000
+  },
+  "revenue12m": {
+    "minimum": 0,
+    "maximum": 10000000
+  },
+  "occupancyPct": {
+    "minimum": 0,
+    "maximum": 100
+  },
+  "hiddenCohostIds": {
+    "maxItems": 500
+  }
+};
+
 export const CreateQuoteRequestLimits = {
   "note": {
     "maxLength": 4000
@@ -78,6 +132,12 @@ export const PublicRatingLimits = {
   "count": {
     "minimum": 1,
     "maximum": 100000
+  }
+};
+
+export const ReorderPropertyPhotosLimits = {
+  "photoIds": {
+    "maxItems": 20
   }
 };
 
@@ -152,6 +212,54 @@ export const UpdateProfileLimits = {
   },
   "references": {
     "maxItems": 5
+  }
+};
+
+export const UpdatePropertyLimits = {
+  "title": {
+    "minLength": 1,
+    "maxLength": 100
+  },
+  "addressLine": {
+    "minLength": 1,
+    "maxLength": 200
+  },
+  "lat": {
+    "minimum": 40.5,
+    "maximum": 42.2
+  },
+  "lng": {
+    "minimum": -76.3,
+    "maximum": -74.5
+  },
+  "bedrooms": {
+    "minimum": 0,
+    "maximum": 50
+  },
+  "baths": {
+    "minimum": 0,
+    "maximum": 50
+  },
+  "sleeps": {
+    "minimum": 1,
+    "maximum": 100
+  },
+  "brief": {
+    "maxLength": 2000
+  },
+  "revenue12m": {
+    "minimum": 0,
+    "maximum": 10000000
+  },
+  "occupancyPct": {
+    "minimum": 0,
+    "maximum": 100
+  }
+};
+
+export const UpdatePropertyPrivacyLimits = {
+  "hiddenCohostIds": {
+    "maxItems": 500
   }
 };
 

@@ -74,4 +74,18 @@ export class PropertyCardDto {
   ownerName;
 }
 
+export class PropertyCardDetailDto extends PropertyCardDto {
+  @BooleanField()
+  canPitch;
+
+  @StringField({ isNullable: true, description: 'For the user, when `canPitch` is false.' })
+  pitchRefusalReason;
+
+  @UuidField({ isNullable: true })
+  conversationId;
+
+  @BooleanField({ description: 'The card stays masked; `GET /properties/{id}` has the details.' })
+  isRevealed;
+}
+
 export class PropertyCardPageDto extends PageType(PropertyCardDto) {}

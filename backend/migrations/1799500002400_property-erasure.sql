@@ -23,3 +23,9 @@ LANGUAGE sql AS $$
 
   DELETE FROM photos WHERE photos.property_id = erase_property.property_id RETURNING id;
 $$;
+
+CREATE FUNCTION delete_property(target_property_id uuid) RETURNS SETOF uuid
+LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  SELECT erase_property(id) FROM lock_property_as_owner(target_property_id)
+$$;
+GRANT EXECUTE ON FUNCTION delete_property TO pinekey_app;

@@ -5,8 +5,8 @@ import {
   createProperty,
   createPropertyPhoto,
   createSeekingProperty,
-} from './factories';
-import { createApiClient } from './support/api-client';
+} from '../factories';
+import { createApiClient } from '../support/api-client';
 
 async function listCardIds(cohost, query) {
   const response = await createApiClient(cohost).get('/property-cards').query(query);

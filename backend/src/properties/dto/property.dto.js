@@ -1,0 +1,177 @@
+import { IntersectionType, PartialType } from '@nestjs/swagger';
+import { County, PropertyTier, Service } from '../../common/enums';
+import { FieldErrorDto } from '../../common/errors/error.dto';
+import {
+  BooleanField,
+  DateTimeField,
+  EnumField,
+  IntegerField,
+  NumberField,
+  ObjectField,
+  StringField,
+  UuidField,
+} from '../../common/fields';
+import { PageType } from '../../common/pagination';
+import { PhotoDto } from '../../photos/dto/photo.dto';
+import {
+  LocationPrecision,
+  PropertyAction,
+  PropertyClaimStatus,
+  PropertyStatus,
+} from './property-enums';
+
+class CohostLabelDto {
+  @UuidField()
+  id;
+
+  @StringField()
+  businessName;
+
+  @StringField({ isNullable: true })
+  logoUrl;
+
+  @BooleanField({ description: 'False when the profile has left the directory.' })
+  isListed;
+}
+
+class PropertyActionDto {
+  @EnumField(PropertyAction)
+  action;
+
+  @EnumField(PropertyStatus, { description: 'The status to send for this action.' })
+  status;
+
+  @StringField({ isNullable: true, description: 'What the owner must add first, if anything.' })
+  refusalReason;
+}
+
+class PropertyRecordDto {
+  @UuidField()
+  id;
+
+  @StringField({ isNullable: true })
+  ownerName;
+
+  @StringField()
+  title;
+
+  @StringField()
+  addressLine;
+
+  @StringField()
+  townId;
+
+  @StringField()
+  townName;
+
+  @EnumField(County)
+  county;
+
+  @NumberField()
+  lat;
+
+  @NumberField()
+  lng;
+
+  @IntegerField()
+  bedrooms;
+
+  @NumberField()
+  baths;
+
+  @IntegerField()
+  sleeps;
+
+  @EnumField(PropertyTier)
+  tier;
+
+  @ObjectField(PhotoDto, { isArray: true, description: 'The first photo is the cover.' })
+  photos;
+
+  @StringField({ isNullable: true })
+  listingUrl;
+
+  @StringField()
+  brief;
+
+  @EnumField(Service, { isArray: true })
+  servicesNeeded;
+
+  @NumberField({ isNullable: true })
+  revenue12m;
+
+  @NumberField({ isNullable: true })
+  occupancyPct;
+
+  @EnumField(PropertyStatus)
+  status;
+
+  @EnumField(PropertyClaimStatus)
+  claimStatus;
+
+  @BooleanField()
+  isPrivate;
+
+  @EnumField(LocationPrecision)
+  locationPrecision;
+
+  @UuidField({ isNullable: true })
+  revealedToCohostId;
+
+  @DateTimeField({ isNullable: true })
+  publishedAt;
+
+  @DateTimeField()
+  createdAt;
+}
+
+class PropertyManagementDto {
+  @UuidField({ isNullable: true, description: 'Null for an unclaimed property.' })
+  ownerId;
+
+  @UuidField({ isArray: true })
+  hiddenCohostIds;
+
+  @ObjectField(CohostLabelDto, { isArray: true })
+  hiddenCohosts;
+
+  @BooleanField()
+  isHiddenFromNewCohosts;
+
+  @ObjectField(CohostLabelDto, { isNullable: true })
+  revealedCohost;
+
+  @UuidField({ isNullable: true, description: 'The conversation in which to end the reveal.' })
+  revealConversationId;
+
+  @IntegerField()
+  pitchCount;
+
+  @IntegerField({ description: 'Pitches that the owner has not read.' })
+  newPitchCount;
+
+  @ObjectField(CohostLabelDto, { isArray: true, description: 'At most three, newest first.' })
+  latestPitchCohosts;
+
+  @ObjectField(PropertyActionDto, { isArray: true, description: 'Empty for staff.' })
+  availableActions;
+
+  @BooleanField({ description: 'Offer a fresh copy when the owner turns on private search.' })
+  canCreatePrivateCopy;
+
+  @ObjectField(FieldErrorDto, {
+    isNullable: true,
+    description: 'Set when a saved private brief contains a name that the owner adopted later.',
+  })
+  briefWarning;
+}
+
+export class OwnPropertyDto extends IntersectionType(PropertyRecordDto, PropertyManagementDto) {}
+
+export class OwnPropertyPageDto extends PageType(OwnPropertyDto) {}
+
+/** The revealed co-host receives none of the management fields. */
+export class PropertyDto extends IntersectionType(
+  PropertyRecordDto,
+  PartialType(PropertyManagementDto),
+) {}
