@@ -9,23 +9,31 @@ CREATE TABLE notifications (
   body text NOT NULL,
   path text NOT NULL, -- the app URL that a tap opens
   property_id uuid REFERENCES properties,
+  remind_at timestamptz(3), -- for a reminder, the leads.remind_at value that it was sent for
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   pushed_at timestamptz(3),
   read_at timestamptz(3),
-  email_due_at timestamptz(3) DEFAULT now() + interval '10 minutes' -- NULL once sent
+  email_due_at timestamptz(3) DEFAULT now() + interval '10 minutes', -- NULL once sent or abandoned
+  email_attempt_count integer NOT NULL DEFAULT 0
 );
 CREATE INDEX ON notifications (user_id, created_at);
 CREATE INDEX ON notifications (property_id);
+CREATE INDEX ON notifications (created_at) WHERE pushed_at IS NULL AND read_at IS NULL;
+CREATE INDEX ON notifications (email_due_at) WHERE read_at IS NULL AND kind <> 'reminder';
+
 ALTER TABLE notifications ENABLE ROW LEVEL SECURITY;
+GRANT SELECT, UPDATE (read_at) ON notifications TO pinekey_app;
+CREATE POLICY manage_own ON notifications USING (user_id = (SELECT current_user_id()));
 
 -- Internal: commits with the caller's transaction, and honors the recipient's settings.
 CREATE FUNCTION enqueue_notification(
-  recipient_id uuid, kind text, title text, body text, path text, property_id uuid DEFAULT NULL
+  recipient_id uuid, kind text, title text, body text, path text,
+  property_id uuid DEFAULT NULL, remind_at timestamptz DEFAULT NULL
 ) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
-  INSERT INTO notifications (user_id, kind, title, body, path, property_id)
-  SELECT id, kind, title, body, path, property_id
+  INSERT INTO notifications (user_id, kind, title, body, path, property_id, remind_at)
+  SELECT id, kind, title, body, path, property_id, remind_at
   FROM users
   WHERE id = recipient_id AND deleted_at IS NULL AND kind <> ALL (disabled_notification_kinds);
 END

@@ -110,6 +110,13 @@ export const CreateReviewLimits = {
   }
 };
 
+export const MarkNotificationsReadLimits = {
+  "path": {
+    "minLength": 1,
+    "maxLength": 200
+  }
+};
+
 export const PlatformSignInLimits = {
   "identityToken": {
     "minLength": 1,
@@ -132,6 +139,13 @@ export const PublicRatingLimits = {
   "count": {
     "minimum": 1,
     "maximum": 100000
+  }
+};
+
+export const RegisterPushTokenLimits = {
+  "token": {
+    "minLength": 1,
+    "maxLength": 512
   }
 };
 

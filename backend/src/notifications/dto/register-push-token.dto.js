@@ -1,0 +1,6 @@
+import { StringField } from '../../common/fields';
+
+export class RegisterPushTokenDto {
+  @StringField({ minLength: 1, maxLength: 512 })
+  token;
+}
