@@ -33,7 +33,7 @@ export class LeadMapper {
       conversationId: row.conversationId,
       openPitch: toPitch(row, Role.COHOST),
       canPitch: row.refusalReason === null,
-      cannotPitchReason: row.refusalReason,
+      pitchRefusalReason: row.refusalReason,
       remindAt: row.remindAt,
       isReminderDue: row.isReminderDue,
       canSetReminder: row.hasCard && !CLOSED_STAGES.includes(row.stage),

@@ -68,7 +68,7 @@ export class LeadDto {
   canPitch;
 
   @StringField({ isNullable: true, description: 'Why `canPitch` is false, for the user.' })
-  cannotPitchReason;
+  pitchRefusalReason;
 
   @DateTimeField({ isNullable: true })
   remindAt;
