@@ -1,4 +1,4 @@
-const ABBREVIATIONS_BY_WORD = new Map(
+export const WORD_BY_ABBREVIATION = new Map(
   Object.entries({
     north: ['n'],
     south: ['s', 'so'],
@@ -26,12 +26,7 @@ const ABBREVIATIONS_BY_WORD = new Map(
     unit: ['#', 'apt', 'apartment', 'ste', 'suite'],
     pennsylvania: ['penna'],
     county: ['co', 'cty'],
-  }),
-);
-const WORD_BY_ABBREVIATION = new Map(
-  [...ABBREVIATIONS_BY_WORD].flatMap(([word, abbreviations]) =>
-    abbreviations.map((abbreviation) => [abbreviation, word]),
-  ),
+  }).flatMap(([word, abbreviations]) => abbreviations.map((abbreviation) => [abbreviation, word])),
 );
 
 const TOKEN_PATTERN = /#|\d{5}[- ]\d{4}\b|[\p{L}\p{N}]+/gu;
@@ -67,6 +62,3 @@ export const buildStreetKey = (tokens) =>
     .join(' ')
     .replace(/\b(state|pa|us) route\b/, 'route')
     .replace('unit unit', 'unit');
-
-/** Returns `word` and its abbreviations. */
-export const listSpellings = (word) => [word, ...(ABBREVIATIONS_BY_WORD.get(word) ?? [])];

@@ -68,6 +68,12 @@ export const IdentityProvider = {
   "GOOGLE": "google"
 };
 
+export const ImportAction = {
+  "CREATE": "create",
+  "UPDATE": "update",
+  "SKIP": "skip"
+};
+
 export const InsuranceStatus = {
   "NONE": "none",
   "REPORTED": "reported",

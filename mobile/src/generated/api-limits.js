@@ -110,6 +110,38 @@ export const CreateReviewLimits = {
   }
 };
 
+export const CreateUnclaimedPropertyLimits = {
+  "title": {
+    "minLength": 1,
+    "maxLength": 100
+  },
+  "addressLine": {
+    "minLength": 1,
+    "maxLength": 200
+  },
+  "bedrooms": {
+    "minimum": 0,
+    "maximum": 50
+  },
+  "baths": {
+    "minimum": 0,
+    "maximum": 50
+  },
+  "sleeps": {
+    "minimum": 1,
+    "maximum": 100
+  }
+};
+
+export const ImportResultLimits = {
+  "errors": {
+    "maxItems": 100
+  },
+  "previewRows": {
+    "maxItems": 100
+  }
+};
+
 export const MarkNotificationsReadLimits = {
   "path": {
     "minLength": 1,
@@ -274,6 +306,25 @@ export const UpdatePropertyLimits = {
 export const UpdatePropertyPrivacyLimits = {
   "hiddenCohostIds": {
     "maxItems": 500
+  }
+};
+
+export const UpdateTownStatsLimits = {
+  "listingCount": {
+    "minimum": 0,
+    "maximum": 99999
+  },
+  "avgDailyRate": {
+    "minimum": 0,
+    "maximum": 99999
+  },
+  "occupancyPct": {
+    "minimum": 0,
+    "maximum": 100
+  },
+  "statsSource": {
+    "minLength": 1,
+    "maxLength": 120
   }
 };
 
