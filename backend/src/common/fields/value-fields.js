@@ -12,10 +12,10 @@ import {
   IsUUID,
   Matches,
   Max,
-  MaxLength,
   Min,
   MinLength,
   NotContains,
+  ValidateBy,
   ValidateNested,
 } from 'class-validator';
 import { getEnumName } from '../define-enum';
@@ -31,6 +31,18 @@ function normalizeText(value) {
   return typeof value === 'string' ? value.toWellFormed().trim() : value;
 }
 
+// class-validator's MaxLength skips variation selectors, which PostgreSQL's char_length counts.
+const MaxCodePoints = (maxLength, validationOptions) =>
+  ValidateBy(
+    {
+      name: 'maxCodePoints',
+      validator: {
+        validate: (value) => typeof value === 'string' && [...value].length <= maxLength,
+      },
+    },
+    validationOptions,
+  );
+
 /** A trimmed string. Options: minLength, maxLength. */
 export function StringField({ minLength, maxLength, ...options } = {}) {
   const withMessage = (message) => createValidationOptions(options, message);
@@ -44,7 +56,7 @@ export function StringField({ minLength, maxLength, ...options } = {}) {
       NotContains('\0', withMessage('This contains a character that we can’t save.')),
       minLength && MinLength(minLength, withMessage(minLengthMessage)),
       maxLength &&
-        MaxLength(maxLength, withMessage(`Use at most ${formatNumber(maxLength)} characters.`)),
+        MaxCodePoints(maxLength, withMessage(`Use at most ${formatNumber(maxLength)} characters.`)),
     ],
     options,
   );
