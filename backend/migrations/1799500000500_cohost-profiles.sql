@@ -51,6 +51,13 @@ CREATE TABLE cohost_profiles (
   listed_at timestamptz(3), -- latest entry into the directory: first approval or reinstatement
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   deleted_at timestamptz(3),
+
+  -- Search keys.
+  search_name text GENERATED ALWAYS AS (normalize_business_name(live_business_name)) STORED,
+  has_capacity boolean GENERATED ALWAYS AS (capacity_current < capacity_max) STORED,
+  weighted_rating numeric
+    GENERATED ALWAYS AS (calculate_weighted_rating(rating_avg, rating_count)) STORED,
+
   CHECK (deleted_at IS NULL OR status = 'draft'),
   CHECK (status <> 'approved' OR listed_at IS NOT NULL)
 );
@@ -118,7 +125,8 @@ SELECT
   capacity_current, capacity_max,
   get_insurance_status(cohost_profiles) AS insurance_status,
   verified, rating_avg, rating_count, median_reply_minutes,
-  public_rating_avg, public_rating_count, public_rating_url
+  public_rating_avg, public_rating_count, public_rating_url,
+  search_name, has_capacity, weighted_rating
 FROM cohost_profiles;
 
 CREATE VIEW cohost_directory WITH (security_barrier) AS

@@ -25,21 +25,28 @@ FROM (
     AND NOT EXISTS (SELECT FROM blocks WHERE blocker_role = 'owner' AND owner_id = property.owner_id)
 ) AS search;
 
--- The expression equals the card's town_id.
+-- The expression equals the card's town_id. The included columns make every count index-only.
 CREATE INDEX seeking_properties_by_disclosed_town
   ON properties ((CASE WHEN location_precision = 'town' THEN town_id END))
-  WHERE status = 'seeking';
+  INCLUDE (
+    id, owner_id, is_private, location_precision, town_id, county, hidden_from_cohosts_listed_after
+  )
+  WHERE status = 'seeking' AND deleted_at IS NULL;
 
 -- A NULL argument does not filter. Separate statements let the town's cached plan use the index.
 CREATE FUNCTION count_owners(target_town_id text, target_county text) RETURNS bigint
 LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   IF target_town_id IS NULL THEN
-    RETURN count(DISTINCT owner_key) FROM counted_searches
-    WHERE target_county IS NULL OR county = target_county;
+    RETURN (
+      SELECT count(DISTINCT owner_key) FROM counted_searches
+      WHERE target_county IS NULL OR county = target_county
+    );
   END IF;
-  RETURN count(DISTINCT owner_key) FROM counted_searches
-  WHERE town_id = target_town_id AND (target_county IS NULL OR county = target_county);
+  RETURN (
+    SELECT count(DISTINCT owner_key) FROM counted_searches
+    WHERE town_id = target_town_id AND (target_county IS NULL OR county = target_county)
+  );
 END
 $$;
 GRANT EXECUTE ON FUNCTION count_owners TO pinekey_app;

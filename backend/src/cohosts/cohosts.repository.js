@@ -10,9 +10,8 @@ const FILTER_CONDITION = `
   AND ($4::text IS NULL OR cohost.fee_model = $4)
   AND ($5::boolean IS NOT TRUE OR cohost.insurance_status = 'verified')
   AND ($6::boolean IS NOT TRUE OR cohost.verified)
-  AND ($7::boolean IS NOT TRUE OR cohost.capacity_current < cohost.capacity_max)
-  AND ($8::text IS NULL
-       OR strpos(normalize_business_name(cohost.business_name), normalize_business_name($8)) > 0)`;
+  AND ($7::boolean IS NOT TRUE OR cohost.has_capacity)
+  AND ($8::text IS NULL OR strpos(cohost.search_name, normalize_business_name($8)) > 0)`;
 
 const listFilterParameters = (filter) => [
   filter.townId,
@@ -36,10 +35,6 @@ export class CohostsRepository {
     return this.database.queryRows(
       `SELECT ${COHOST_SUMMARY_COLUMNS}, has_capacity, weighted_rating
        FROM cohost_directory AS cohost
-       CROSS JOIN LATERAL (
-         SELECT cohost.capacity_current < cohost.capacity_max AS has_capacity,
-                calculate_weighted_rating(cohost.rating_avg, cohost.rating_count) AS weighted_rating
-       ) AS sort_key
        WHERE ${FILTER_CONDITION}
          AND ($9::boolean IS NULL
               OR (has_capacity, weighted_rating, cohost.id) < ($9, $10::numeric, $11::uuid))
