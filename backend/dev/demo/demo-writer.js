@@ -4,11 +4,13 @@ import { executeStatement } from '../../src/database/statements';
 import { insertTableRow } from '../insert-row';
 import { buildDemoEmail } from '../test-logins';
 
-const THUMBNAIL_DPI = 72;
-const FULL_DPI = 144;
+// A scene comes out 1,080 pixels wide, which serves as both the full size and the thumbnail.
+const RASTER_DPI = 108;
 
-const rasterizeSvg = (svg, density) =>
-  sharp(Buffer.from(svg), { density }).jpeg({ quality: 88, chromaSubsampling: '4:4:4' }).toBuffer();
+const rasterizeSvg = (svg) =>
+  sharp(Buffer.from(svg), { density: RASTER_DPI })
+    .jpeg({ quality: 88, chromaSubsampling: '4:4:4' })
+    .toBuffer();
 
 /** Writes rows and photos, and indexes the rows by the names that the data files use. */
 export class DemoWriter {
@@ -55,10 +57,8 @@ export class DemoWriter {
       await this.insertRow('photos', photo);
     }
     const writes = [...this.photosBySvg].map(async ([svg, photos]) => {
-      const bufferBySize = {
-        full: await rasterizeSvg(svg, FULL_DPI),
-        thumbnail: await rasterizeSvg(svg, THUMBNAIL_DPI),
-      };
+      const buffer = await rasterizeSvg(svg);
+      const bufferBySize = { full: buffer, thumbnail: buffer };
       await Promise.all(photos.map(({ id }) => photoStorageService.writeFiles(id, bufferBySize)));
     });
     await Promise.all(writes);

@@ -33,7 +33,7 @@ const buildApprovalColumns = (content) => ({
 });
 
 async function insertCohost(writer, row, index) {
-  const { key, personName, businessName, color, insurance, ...columns } = row;
+  const { key, personName, businessName, color, insurance, replyMinutes, ...columns } = row;
   const id = randomUUID();
   const queuePhoto = (svg) => writer.queuePhoto(svg, { cohostId: id });
   const user = await writer.findOrCreateUser(personName, { roles: ['cohost'] });
@@ -47,15 +47,16 @@ async function insertCohost(writer, row, index) {
     clientReferences: JSON.stringify(REFERENCES),
   };
   const isInStaffQueue = row.status === 'pending' || key in PENDING_PROFILE_CHANGES;
+  const services = splitList(row.services);
 
-  return writer.insertRow('cohost_profiles', {
+  const profile = await writer.insertRow('cohost_profiles', {
     ...columns,
     ...content,
     ...PENDING_PROFILE_CHANGES[key],
     ...(row.status === 'approved' && buildApprovalColumns(content)),
     id,
     userId: user.id,
-    services: splitList(row.services),
+    services,
     townIds: splitList(row.townIds),
     publicRatingUrl: row.publicRatingAvg && `https://example.com/hosts/${key}`,
     insurancePhotoId: insurance && queuePhoto(drawInsuranceCertificate()),
@@ -63,6 +64,7 @@ async function insertCohost(writer, row, index) {
     isInsuranceVerified: insurance === 'verified',
     submittedAt: isInStaffQueue ? getTimeHoursAgo(1 + (index % 3) * 23) : null,
   });
+  return { ...profile, services, replyMinutes };
 }
 
 export async function insertCohosts(writer) {

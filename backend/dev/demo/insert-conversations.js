@@ -2,19 +2,14 @@ import { CONVERSATIONS, REVIEWED_CONVERSATION_MESSAGES } from './data/conversati
 import { readTable } from './read-table';
 import { getMonthStart, getTimeDaysAgo, getTimeHoursAgo } from './relative-dates';
 
-async function insertPitch(writer, { conversation, cohost, script, createdAt }) {
+function insertPitch(writer, { conversation, cohost, script, createdAt }) {
   const { propertyId, cohostId } = conversation;
-  const [{ services }] = await writer.queryRows(
-    `SELECT ARRAY(
-       SELECT service FROM unnest(services_needed) AS service WHERE service = ANY ($2::text[])
-     ) AS services FROM properties WHERE id = $1`,
-    [propertyId, cohost.services],
-  );
+  const { servicesNeeded } = writer.propertyByTitle.get(script.propertyTitle);
   return writer.insertRow('pitches', {
     propertyId,
     cohostId,
     conversationId: conversation.id,
-    services,
+    services: servicesNeeded.filter((service) => cohost.services.includes(service)),
     feeModel: cohost.feeModel,
     feeValue: cohost.feeValue,
     availableFrom: getMonthStart(script.stage === 'won' ? 0 : 1),
@@ -25,6 +20,15 @@ async function insertPitch(writer, { conversation, cohost, script, createdAt }) 
     endedAt: script.pitch.status ? conversation.lastMessageAt : null,
     ...script.pitch,
   });
+}
+
+// A trigger on messages may have created the row already.
+function saveLead(writer, { cohostId, propertyId }, { stage, remindInHours }) {
+  return writer.queryRows(
+    `INSERT INTO leads (cohost_id, property_id, stage, remind_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (cohost_id, property_id) DO UPDATE SET stage = $3, remind_at = $4`,
+    [cohostId, propertyId, stage, remindInHours && getTimeHoursAgo(-remindInHours)],
+  );
 }
 
 /** @param {object} script An item of CONVERSATIONS. */
@@ -38,11 +42,9 @@ async function insertConversation(writer, script) {
     pitch && { senderRole: 'cohost', kind: 'pitch', body: '' },
     ...messages.map(([senderRole, body]) => ({ senderRole, kind: 'text', body })),
   ].filter(Boolean);
-  // Messages are spaced by the co-host's reply time, so the measured value matches the profile.
+  // The spacing of these messages becomes the co-host's measured reply time.
   const getSentAt = (sequence) =>
-    getTimeHoursAgo(
-      script.hoursAgo + ((entries.length - sequence) * cohost.medianReplyMinutes) / 60,
-    );
+    getTimeHoursAgo(script.hoursAgo + ((entries.length - sequence) * cohost.replyMinutes) / 60);
   const getReadSequence = (role) =>
     script.isUnread && entries.at(-1).senderRole !== role ? entries.length - 1 : entries.length;
 
@@ -75,18 +77,13 @@ async function insertConversation(writer, script) {
       sentAt: createdAt,
     });
   }
+  await saveLead(writer, conversation, script);
   return conversation;
 }
 
 export async function insertConversations(writer) {
   for (const script of CONVERSATIONS) {
     const { id, propertyId, cohostId, ownerId } = await insertConversation(writer, script);
-    await writer.insertRow('leads', {
-      propertyId,
-      cohostId,
-      stage: script.stage,
-      remindAt: script.remindInHours && getTimeHoursAgo(-script.remindInHours),
-    });
     if (script.isRevealed) {
       await writer.queryRows('UPDATE properties SET revealed_to_cohost_id = $2 WHERE id = $1', [
         propertyId,
@@ -110,6 +107,7 @@ export async function insertReviews(writer) {
       cohostKey,
       propertyTitle,
       hoursAgo: (daysAgo + 2) * 24,
+      stage: columns.relationship === 'worked' ? 'won' : 'lost',
       messages: REVIEWED_CONVERSATION_MESSAGES,
     });
     const [{ authorName }] = await writer.queryRows(

@@ -25,8 +25,9 @@ async function insertProperty(writer, row, index) {
   const town = region.towns.find((candidate) => candidate.id === row.townId);
   const scene = { building, landscape, palette, isMirrored: index % 2 === 1 };
   const svgs = owner ? drawPropertyPhotos(scene) : [];
+  const servicesNeeded = splitList(row.servicesNeeded);
 
-  return writer.insertRow('properties', {
+  const property = await writer.insertRow('properties', {
     ...columns,
     id,
     ownerId: owner?.id,
@@ -35,7 +36,7 @@ async function insertProperty(writer, row, index) {
     lat: town.lat,
     lng: town.lng,
     brief: row.brief ?? '',
-    servicesNeeded: splitList(row.servicesNeeded),
+    servicesNeeded,
     photoIds: svgs.map((svg) => writer.queuePhoto(svg, { propertyId: id })),
     listingUrl: row.revenue12m && `https://example.com/rooms/${1000 + index}`,
     isPrivate: visibility !== 'public',
@@ -43,6 +44,7 @@ async function insertProperty(writer, row, index) {
     publishedAt: getPublicationTime(row.status, index),
     createdAt: getTimeDaysAgo(370 + index),
   });
+  return { ...property, servicesNeeded };
 }
 
 export async function insertProperties(writer) {

@@ -22,6 +22,7 @@ export function loadDemoData(app) {
       await insertConversations(writer);
       await insertReviews(writer);
       await insertStaffData(writer);
+      await writer.queryRows('SELECT refresh_reply_times($1)', [writer.cohostByKey.size]);
       await writer.writeQueuedPhotos(app.get(PhotoStorageService));
     }),
   );

@@ -10,7 +10,11 @@ const moveRemindersOneMinuteEarlier = () =>
 
 describe('reminders', () => {
   it('acceptance check 11: a reminder one minute ahead is pushed when due, with the Leads Desk path', async () => {
-    const { cohost } = await createReminder({ remindAt: getTimeInMinutes(1) });
+    const { cohost, propertyId } = await createReminder({ remindAt: null });
+    await createApiClient(cohost)
+      .patch(`/leads/${propertyId}`)
+      .send({ remindAt: getTimeInMinutes(1) })
+      .expect(200);
     const event = waitForEvent(await connectSocket(cohost), 'notification:new');
     expect(await runPushJob()).toEqual([]);
 

@@ -143,6 +143,8 @@ export const CONVERSATIONS = [
 export const REVIEWED_CONVERSATION_MESSAGES = [
   ['owner', 'Hello! Could you tell me a little about how you work?'],
   ['cohost', 'Of course. We start with a walk-through, then agree on a checklist together.'],
+  ['owner', 'Is there a minimum term?'],
+  ['cohost', 'No, just 30 days’ notice from either side.'],
   ['owner', 'That’s really helpful, thank you.'],
   ['cohost', 'Any time. Just write if anything else comes up.'],
 ];
