@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
 import { CohostsModule } from '../cohosts/cohosts.module';
-import { PhotoStorageService } from '../photos/photo-storage.service';
 import { PhotosModule } from '../photos/photos.module';
 import { OwnProfileMapper } from './own-profile.mapper';
 import { ProfilePhotoCleanupJob } from './profile-photo-cleanup.job';
@@ -11,13 +10,7 @@ import { ProfilesService } from './profiles.service';
 @Module({
   imports: [CohostsModule, PhotosModule],
   controllers: [ProfilesController],
-  providers: [
-    ProfilesService,
-    ProfilesRepository,
-    OwnProfileMapper,
-    ProfilePhotoCleanupJob,
-    PhotoStorageService,
-  ],
+  providers: [ProfilesService, ProfilesRepository, OwnProfileMapper, ProfilePhotoCleanupJob],
   exports: [OwnProfileMapper],
 })
 export class ProfilesModule {}

@@ -48,6 +48,14 @@ describe('POST /me/cohost-profile/photos', () => {
     expect(response.body.portfolio).toMatchObject([{ photoId, title: 'Lake house', note: null }]);
   });
 
+  it('refuses the id of another co-host’s photo', async () => {
+    const photo = await createCohostPhoto(await createCohost());
+
+    const response = await uploadPhoto(await createCohost(), photo.id);
+
+    expect(response.status).toBe(422);
+  });
+
   it('refuses an upload past the storage limit', async () => {
     const cohost = await createCohost();
     await queryAsAdmin('INSERT INTO photos (cohost_id) SELECT $1 FROM generate_series(1, $2)', [
