@@ -1,0 +1,30 @@
+import { County } from '../../common/enums';
+import { BooleanField, EnumField, StringField, UuidField } from '../../common/fields';
+import { PageQueryDto, PageType } from '../../common/pagination';
+
+export class ClaimablePropertyQueryDto extends PageQueryDto {
+  @StringField({ minLength: 2, maxLength: 200, description: 'Any part of the address.' })
+  address;
+}
+
+export class ClaimablePropertyDto {
+  @UuidField()
+  id;
+
+  @StringField()
+  title;
+
+  @StringField()
+  addressLine;
+
+  @StringField()
+  townId;
+
+  @EnumField(County)
+  county;
+
+  @BooleanField({ description: 'False while the caller’s own claim on it is pending.' })
+  canClaim;
+}
+
+export class ClaimablePropertyPageDto extends PageType(ClaimablePropertyDto) {}
