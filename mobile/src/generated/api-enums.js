@@ -12,6 +12,32 @@ export const County = {
   "WAYNE": "Wayne"
 };
 
+export const DecisionAction = {
+  "APPROVED": "approved",
+  "REJECTED": "rejected",
+  "INSURANCE_VERIFIED": "insurance_verified",
+  "INSURANCE_UNVERIFIED": "insurance_unverified",
+  "RATINGS_VERIFIED": "ratings_verified",
+  "RATINGS_UNVERIFIED": "ratings_unverified",
+  "SUSPENDED": "suspended",
+  "REINSTATED": "reinstated",
+  "REMOVED": "removed",
+  "SEARCH_PAUSED": "search_paused",
+  "WARNED": "warned"
+};
+
+export const DecisionStatus = {
+  "APPROVED": "approved",
+  "REJECTED": "rejected"
+};
+
+export const DecisionSubjectType = {
+  "PROFILE": "profile",
+  "CLAIM": "claim",
+  "REVIEW": "review",
+  "REPORT": "report"
+};
+
 export const ErrorCode = {
   "ACCESS_DENIED": "ACCESS_DENIED",
   "DATABASE_UNAVAILABLE": "DATABASE_UNAVAILABLE",
@@ -99,6 +125,15 @@ export const MessageKind = {
   "QUOTE_REQUEST": "quote_request"
 };
 
+export const ModeratedProfileField = {
+  "BUSINESS_NAME": "business_name",
+  "ABOUT": "about",
+  "LOGO": "logo",
+  "SPECIALTIES": "specialties",
+  "PORTFOLIO": "portfolio",
+  "REFERENCES": "references"
+};
+
 export const ModerationStatus = {
   "PENDING": "pending",
   "APPROVED": "approved",
@@ -180,6 +215,29 @@ export const PropertyTier = {
   "STANDARD": "standard",
   "PREMIUM": "premium",
   "LUXURY": "luxury"
+};
+
+export const ReportAction = {
+  "WARN": "warn",
+  "REMOVE_REVIEW": "remove_review",
+  "PAUSE_SEARCH": "pause_search",
+  "SUSPEND_COHOST": "suspend_cohost"
+};
+
+export const ReportCategory = {
+  "SPAM": "spam",
+  "SCAM": "scam",
+  "HARASSMENT": "harassment",
+  "MISLEADING": "misleading",
+  "PRIVACY": "privacy",
+  "OTHER": "other"
+};
+
+export const ReportTargetType = {
+  "PROFILE": "profile",
+  "CARD": "card",
+  "REVIEW": "review",
+  "CONVERSATION": "conversation"
 };
 
 export const ReviewRelationship = {

@@ -13,6 +13,13 @@ export const ClientReferenceLimits = {
   }
 };
 
+export const CreateClaimLimits = {
+  "note": {
+    "minLength": 1,
+    "maxLength": 2000
+  }
+};
+
 export const CreatePitchLimits = {
   "body": {
     "minLength": 1,
@@ -99,6 +106,12 @@ export const CreateQuoteRequestLimits = {
   }
 };
 
+export const CreateReportLimits = {
+  "note": {
+    "maxLength": 2000
+  }
+};
+
 export const CreateReviewLimits = {
   "rating": {
     "minimum": 1,
@@ -133,6 +146,16 @@ export const CreateUnclaimedPropertyLimits = {
   }
 };
 
+export const DecisionLimits = {
+  "version": {
+    "minimum": 1,
+    "maximum": 2147483647
+  },
+  "reason": {
+    "maxLength": 500
+  }
+};
+
 export const ImportResultLimits = {
   "errors": {
     "maxItems": 100
@@ -163,6 +186,16 @@ export const PlatformSignInLimits = {
   }
 };
 
+export const ProfileDecisionLimits = {
+  "version": {
+    "minimum": 1,
+    "maximum": 2147483647
+  },
+  "reason": {
+    "maxLength": 500
+  }
+};
+
 export const PublicRatingLimits = {
   "average": {
     "minimum": 1,
@@ -181,9 +214,31 @@ export const RegisterPushTokenLimits = {
   }
 };
 
+export const ReinstatementLimits = {
+  "reason": {
+    "maxLength": 500
+  }
+};
+
 export const ReorderPropertyPhotosLimits = {
   "photoIds": {
     "maxItems": 20
+  }
+};
+
+export const ReportDecisionLimits = {
+  "version": {
+    "minimum": 1,
+    "maximum": 2147483647
+  },
+  "reason": {
+    "maxLength": 500
+  }
+};
+
+export const ReportLimits = {
+  "note": {
+    "maxLength": 2000
   }
 };
 
@@ -208,6 +263,19 @@ export const SendMessageLimits = {
   "body": {
     "minLength": 1,
     "maxLength": 4000
+  }
+};
+
+export const StaffReportLimits = {
+  "note": {
+    "maxLength": 2000
+  }
+};
+
+export const SuspensionLimits = {
+  "reason": {
+    "minLength": 1,
+    "maxLength": 500
   }
 };
 
@@ -335,6 +403,13 @@ export const UpdateUserLimits = {
   },
   "roles": {
     "minItems": 1
+  }
+};
+
+export const VerificationLimits = {
+  "version": {
+    "minimum": 1,
+    "maximum": 2147483647
   }
 };
 

@@ -1,0 +1,60 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { decodeCursor } from '../common/pagination';
+import { DatabaseService } from '../database/database.service';
+import { STAFF_PROFILE_COLUMNS } from './staff-profile.mapper';
+
+const toLikePatterns = (search) =>
+  search
+    .replace(/['’]/g, '')
+    .replace(/[\\%_]/g, '\\$&')
+    .split(/\s+/)
+    .map((word) => `%${word}%`);
+
+@Injectable()
+@Dependencies(DatabaseService)
+export class StaffCohostsRepository {
+  constructor(database) {
+    this.database = database;
+  }
+
+  /** Requires every word of `search`. Apostrophes are ignored, since keyboards differ on them. */
+  searchCohosts({ search, status, cursor, limit }) {
+    return this.database.queryRows(
+      `SELECT profile.id, profile.business_name, profile.status, profile.verified,
+              profile.created_at, get_insurance_status(profile) AS insurance_status,
+              get_account_summary(profile.user_id) AS account
+       FROM cohost_profiles AS profile
+       JOIN users ON users.id = profile.user_id
+       WHERE profile.deleted_at IS NULL
+         AND translate(
+           concat_ws(' ', business_name, live_business_name, display_name, email), '''’', ''
+         ) ILIKE ALL ($1::text[])
+         AND ($2::text IS NULL OR profile.status = $2)
+         AND ($3::timestamptz IS NULL OR (profile.created_at, profile.id) < ($3, $4::uuid))
+       ORDER BY profile.created_at DESC, profile.id DESC
+       LIMIT $5`,
+      [toLikePatterns(search), status, ...decodeCursor(cursor, 2), limit + 1],
+    );
+  }
+
+  findProfile(cohostId) {
+    return this.database.queryRow(
+      `SELECT ${STAFF_PROFILE_COLUMNS}
+       FROM cohost_profiles AS profile WHERE profile.id = $1 AND profile.deleted_at IS NULL`,
+      [cohostId],
+    );
+  }
+
+  async setVerification(cohostId, { version, isInsuranceVerified, verified }) {
+    const parameters = [cohostId, version, isInsuranceVerified, verified];
+    await this.database.queryRows('SELECT set_cohost_verification($1, $2, $3, $4)', parameters);
+  }
+
+  async suspendCohost(cohostId, reason) {
+    await this.database.queryRows('SELECT suspend_cohost($1, $2)', [cohostId, reason]);
+  }
+
+  async reinstateCohost(cohostId, reason) {
+    await this.database.queryRows('SELECT reinstate_cohost($1, $2)', [cohostId, reason]);
+  }
+}
