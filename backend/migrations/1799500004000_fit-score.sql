@@ -1,32 +1,31 @@
--- The one definition of the fit score. It takes the location that the card discloses, so the
--- score of a county-only property says nothing about its town.
-CREATE FUNCTION compute_fit(
-  card_town_id text, card_county text, services_needed text[], cohost cohost_profiles
-) RETURNS TABLE (
-  shared_service_count integer, town_points integer, service_points integer,
-  capacity_points integer, insurance_points integer, fit_score integer, is_match boolean
-)
-LANGUAGE sql STABLE AS $$
+-- Internal: the one definition of the fit score, for each card that the current co-host can see.
+-- It uses the location that the card discloses, so the score of a county-only property says
+-- nothing about its town.
+CREATE VIEW card_fits AS
+SELECT
+  card.property_id, card.is_seeking, card.published_at,
+  shared_service_count, town_points, service_points, capacity_points, insurance_points, fit_score,
+  fit_score >= 20 AND (town_points > 0 OR shared_service_count > 0) AS is_match
+FROM (
   SELECT
-    shared.service_count, points.town, points.services, points.capacity, points.insurance,
-    total.score,
-    total.score >= 20 AND (points.town > 0 OR shared.service_count > 0)
-  FROM (
-    SELECT count(*)::integer AS service_count
-    FROM unnest(services_needed) AS service
-    WHERE service = ANY (cohost.services)
-  ) AS shared,
-  LATERAL (
-    SELECT
-      40 * is_town_match(card_town_id, card_county, cohost.town_ids, cohost.counties)::integer
-        AS town,
-      round(40.0 * shared.service_count / greatest(cardinality(services_needed), 1))::integer
-        AS services,
-      CASE WHEN cohost.capacity_current < cohost.capacity_max THEN 10 ELSE 0 END AS capacity,
-      CASE WHEN get_insurance_status(cohost) = 'verified' THEN 10 ELSE 0 END AS insurance
-  ) AS points,
-  LATERAL (
-    SELECT points.town + points.services + points.capacity + points.insurance AS score
-  ) AS total
-$$;
-GRANT EXECUTE ON FUNCTION compute_fit TO pinekey_app;
+    town_ids, counties, services,
+    CASE WHEN capacity_current < capacity_max THEN 10 ELSE 0 END AS capacity_points,
+    CASE WHEN get_insurance_status(profile) = 'verified' THEN 10 ELSE 0 END AS insurance_points
+  FROM cohost_profiles AS profile
+  WHERE id = (SELECT current_cohost_id())
+  LIMIT 1 -- keeps the planner from evaluating these columns once per card
+) AS cohost
+CROSS JOIN property_cards AS card
+CROSS JOIN LATERAL (
+  SELECT
+    count(*) AS shared_service_count,
+    round(40 * count(*)::float / greatest(cardinality(card.services_needed), 1))::integer
+      AS service_points,
+    40 * is_town_match(card.town_id, card.county, cohost.town_ids, cohost.counties)::integer
+      AS town_points
+  FROM (SELECT unnest(card.services_needed) AS service) AS needed
+  WHERE service = ANY (cohost.services)
+) AS points
+CROSS JOIN LATERAL (
+  SELECT town_points + service_points + capacity_points + insurance_points AS fit_score
+) AS total;

@@ -32,9 +32,8 @@ WHERE conversation.cohost_id = (SELECT current_cohost_id()) AND conversation.las
 -- whether it can be pitched. refusal_code is NULL when it can.
 CREATE VIEW scored_cards AS
 SELECT
-  card.property_id,
-  card.published_at,
-  fit.*,
+  card.*,
+  history.conversation_id,
   history.open_pitch_id,
   card.is_seeking AND history.pending_quote_requested_at >= card.published_at AS is_quote_requested,
   CASE
@@ -46,11 +45,9 @@ SELECT
     WHEN history.open_pitch_id IS NOT NULL THEN 'PITCH_ALREADY_OPEN'
     WHEN history.declined_at >= card.published_at AND history.pending_quote_requested_at IS NULL
       THEN 'PITCH_DECLINED'
-    WHEN NOT fit.is_match AND history.has_owner_message IS NOT TRUE THEN 'PITCH_NOT_A_LEAD'
+    WHEN NOT card.is_match AND history.has_owner_message IS NOT TRUE THEN 'PITCH_NOT_A_LEAD'
   END AS refusal_code
-FROM property_cards AS card
-JOIN cohost_profiles AS cohost ON cohost.id = (SELECT current_cohost_id())
-CROSS JOIN LATERAL compute_fit(card.town_id, card.county, card.services_needed, cohost) AS fit
+FROM card_fits AS card
 LEFT JOIN pitch_histories AS history ON history.property_id = card.property_id;
 
 CREATE FUNCTION get_pitch_refusal_reason(refusal_code text) RETURNS text

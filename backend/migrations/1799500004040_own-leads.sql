@@ -4,14 +4,18 @@
 CREATE VIEW own_leads WITH (security_barrier) AS
 SELECT
   lead_property_id AS property_id, stage, remind_at,
-  candidate.property_id IS NOT NULL AS has_card,
+  property_id IS NOT NULL AS has_card,
   published_at, fit_score, shared_service_count,
   town_points, service_points, capacity_points, insurance_points,
-  conversation.id AS conversation_id, open_pitch_id,
+  lead_conversation_id AS conversation_id, open_pitch_id,
   is_quote_requested IS TRUE AS is_quote_requested,
-  CASE WHEN candidate.property_id IS NULL THEN 'ACCESS_DENIED' ELSE refusal_code END AS refusal_code
+  CASE WHEN property_id IS NULL THEN 'ACCESS_DENIED' ELSE refusal_code END AS refusal_code
 FROM (
-  SELECT lead.property_id AS lead_property_id, lead.stage, lead.remind_at, card.*
+  SELECT
+    lead.property_id AS lead_property_id,
+    (SELECT conversation_id FROM pitch_histories WHERE property_id = lead.property_id)
+      AS lead_conversation_id,
+    lead.stage, lead.remind_at, card.*
   FROM leads AS lead
   -- A join condition cannot enter a security barrier. LIMIT makes this an index lookup per lead.
   LEFT JOIN LATERAL (
@@ -19,17 +23,13 @@ FROM (
   ) AS card ON true
   WHERE lead.cohost_id = (SELECT current_approved_cohost_id())
   UNION ALL
-  SELECT card.property_id, 'new', NULL, card.*
+  SELECT card.property_id, card.conversation_id, 'new', NULL, card.*
   FROM scored_cards AS card
   WHERE card.refusal_code IS NULL
     AND card.property_id NOT IN (
       SELECT property_id FROM leads WHERE cohost_id = (SELECT current_cohost_id())
     )
-) AS candidate
-LEFT JOIN conversations AS conversation
-  ON conversation.property_id = lead_property_id
-  AND conversation.cohost_id = (SELECT current_cohost_id())
-  AND conversation.last_sequence > 0;
+) AS candidate;
 GRANT SELECT ON own_leads TO pinekey_app;
 
 -- A NULL new_stage keeps the stage. new_remind_at applies only when is_reminder_changed.
