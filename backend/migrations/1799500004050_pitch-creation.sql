@@ -1,4 +1,5 @@
--- The lock on the property serializes submissions with each other, and with hiding and closing.
+-- The lock on the profile serializes a submission with a suspension. The lock on the property
+-- serializes it with other submissions, hiding and closing.
 CREATE FUNCTION create_pitch(
   property_id uuid, body text, services text[], fee_model text, fee_value numeric,
   available_from date, setup_fee numeric, notice_days integer,
@@ -10,6 +11,7 @@ DECLARE
   refusal record;
   pitch pitches;
 BEGIN
+  PERFORM FROM cohost_profiles WHERE user_id = current_user_id() FOR SHARE;
   SELECT owner_id INTO recipient_id FROM properties WHERE id = property_id FOR NO KEY UPDATE;
 
   SELECT * INTO refusal FROM get_pitch_refusal(property_id);

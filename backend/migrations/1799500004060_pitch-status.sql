@@ -76,14 +76,6 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   pitch pitches := transition_pitch(pitch_id, 'owner', 'accepted');
 BEGIN
-  -- A pitch that commits during a suspension stays open.
-  IF NOT EXISTS (SELECT FROM cohost_directory WHERE id = pitch.cohost_id) THEN
-    PERFORM raise_api_error(
-      422, 'COHOST_UNAVAILABLE', format('cohostId=%s is not approved', pitch.cohost_id),
-      'This co-host is no longer on Pinekey.'
-    );
-  END IF;
-
   UPDATE properties SET status = 'matched' WHERE id = pitch.property_id AND status = 'seeking';
   IF NOT FOUND THEN
     PERFORM raise_api_error(
