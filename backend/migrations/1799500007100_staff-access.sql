@@ -45,23 +45,27 @@ $$;
 CREATE FUNCTION can_decide_subject(subject_type text, subject_id uuid) RETURNS boolean
 LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  RETURN is_current_user_staff() AND NOT CASE subject_type
-    WHEN 'profile' THEN subject_id IS NOT DISTINCT FROM current_cohost_id()
-    WHEN 'claim' THEN EXISTS (
+  IF NOT is_current_user_staff() THEN
+    RETURN false;
+  END IF;
+  -- Separate statements keep cached plans; one CASE expression would be replanned on each call.
+  CASE subject_type
+    WHEN 'profile' THEN RETURN subject_id IS DISTINCT FROM current_cohost_id();
+    WHEN 'claim' THEN RETURN NOT EXISTS (
       SELECT FROM claims AS claim JOIN claims AS own_claim USING (property_id)
       WHERE claim.id = subject_id
         AND own_claim.claimant_id = current_user_id() AND own_claim.status = 'pending'
-    )
-    WHEN 'review' THEN EXISTS (
+    );
+    WHEN 'review' THEN RETURN NOT EXISTS (
       SELECT FROM reviews
       WHERE id = subject_id AND (author_id = current_user_id() OR cohost_id = current_cohost_id())
-    )
-    WHEN 'report' THEN EXISTS (
+    );
+    WHEN 'report' THEN RETURN NOT EXISTS (
       SELECT FROM reports JOIN report_targets ON report_id = id
       WHERE id = subject_id
         AND (current_user_id() IN (reporter_id, reported_user_id) OR cohost_id = current_cohost_id())
-    )
-  END;
+    );
+  END CASE;
 END
 $$;
 

@@ -12,6 +12,22 @@ LANGUAGE sql AS $$
   );
 $$;
 
+-- Internal. The reason does not say that the owner has joined: the rival may be their manager.
+CREATE FUNCTION reject_rival_claims(listing properties) RETURNS void
+LANGUAGE plpgsql AS $$
+DECLARE
+  reason CONSTANT text :=
+    'This listing is no longer available to claim. If it’s yours, add it as a new property.';
+BEGIN
+  PERFORM
+    reject_claim(claim, reason),
+    log_decision('claim', claim.id, claim.claimant_id, 'rejected', reason)
+  FROM claims AS claim WHERE claim.property_id = listing.id AND claim.status = 'pending';
+
+  UPDATE claims SET erased_address_line = listing.address_line WHERE property_id = listing.id;
+END
+$$;
+
 -- Internal. Any user could read the unclaimed row's id beside its address, so that id would
 -- identify a private card. The claimant gets a copy with a new id, and the original is erased.
 CREATE FUNCTION approve_claim(claim claims) RETURNS void
@@ -34,7 +50,7 @@ BEGIN
   UPDATE imported_addresses SET property_id = draft_id WHERE property_id = listing.id;
   -- The claimant's earlier rejected claims would otherwise outlive the draft with its address.
   DELETE FROM claims WHERE property_id = listing.id AND claimant_id = claim.claimant_id;
-  -- The close_claims trigger rejects the rivals.
+  PERFORM reject_rival_claims(listing);
   PERFORM erase_property(listing.id);
 
   PERFORM enqueue_notification(
@@ -43,27 +59,6 @@ BEGIN
   );
 END
 $$;
-
--- A rival's approval and a deletion by staff give the same reason, so that a claim cannot be
--- used to learn that the owner has joined.
-CREATE FUNCTION close_claims_of_erased_property() RETURNS trigger
-LANGUAGE plpgsql AS $$
-DECLARE
-  reason CONSTANT text :=
-    'This listing is no longer available to claim. If it’s yours, add it as a new property.';
-BEGIN
-  PERFORM
-    reject_claim(claim, reason),
-    log_decision('claim', claim.id, claim.claimant_id, 'rejected', reason)
-  FROM claims AS claim WHERE claim.property_id = OLD.id AND claim.status = 'pending';
-
-  UPDATE claims SET erased_address_line = OLD.address_line WHERE property_id = OLD.id;
-  RETURN NULL;
-END
-$$;
-CREATE TRIGGER close_claims AFTER UPDATE OF deleted_at ON properties
-  FOR EACH ROW WHEN (OLD.owner_id IS NULL AND OLD.deleted_at IS NULL AND NEW.deleted_at IS NOT NULL)
-  EXECUTE FUNCTION close_claims_of_erased_property();
 
 CREATE FUNCTION decide_claim(claim_id uuid, new_status text, reason text, expected_version integer)
 RETURNS void

@@ -7,6 +7,7 @@ export class ClaimablePropertyQueryDto extends PageQueryDto {
   address;
 }
 
+/** Any user can read this, so it holds nothing that a private card shows besides the location. */
 export class ClaimablePropertyDto {
   @UuidField()
   id;
