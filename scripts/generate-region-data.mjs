@@ -22,6 +22,7 @@ const countyTopology = require('us-atlas/counties-10m.json');
 
 const FIPS_CODE_BY_COUNTY = { Monroe: '42089', Carbon: '42025', Pike: '42103', Wayne: '42127' };
 const REGION_COUNTIES = Object.keys(FIPS_CODE_BY_COUNTY);
+const STATE_COUNTIES = Object.keys(censusCounties).map((name) => name.replace(' County', ''));
 
 const createSlug = (name) => name.toLowerCase().replaceAll(' ', '-');
 const roundCoordinate = (value) => Number(value.toFixed(4));
@@ -38,9 +39,9 @@ function listRegionZips() {
 
 /** Every county that the ZIP touches, with the county of its post office first. */
 function listZipCounties(zip) {
-  const censusNames = Object.keys(censusCounties)
-    .filter((name) => censusCounties[name].zip_codes.includes(zip))
-    .map((name) => name.replace(' County', ''));
+  const censusNames = STATE_COUNTIES.filter((county) =>
+    censusCounties[`${county} County`].zip_codes.includes(zip),
+  );
   return [
     ...new Set([zipcodes.find(zip).county, ...censusNames, ...(EXTRA_ZIP_COUNTIES[zip] ?? [])]),
   ];
@@ -98,9 +99,9 @@ ${rows.join(',\n')};
 
 /** Pennsylvania's other postal towns, which distinguish an outside town from a misspelled one. */
 function listOutsideTownNames(regionTownIds) {
-  const names = Object.keys(censusCounties)
-    .flatMap((name) => zipcodes.findByCounty(name.replace(' County', ''), 'PA'))
-    .map((entry) => zipcodes.find(entry.zipCode).city);
+  const names = STATE_COUNTIES.flatMap((county) => zipcodes.findByCounty(county, 'PA')).map(
+    (entry) => zipcodes.find(entry.zipCode).city,
+  );
   return [...new Set(names)].filter((name) => !regionTownIds.includes(createSlug(name))).sort();
 }
 
@@ -115,7 +116,7 @@ const states = zipcodes.getStates().filter(({ code, name }) => code && name);
 
 writeFileSync(
   'backend/src/generated/region.json',
-  formatJson({ towns, zips, states, outsideTownNames }),
+  formatJson({ towns, zips, states, countyNames: STATE_COUNTIES, outsideTownNames }),
 );
 writeFileSync('backend/migrations/1799500000410_town-rows.sql', formatTownRowsSql(towns));
 writeFileSync('mobile/src/generated/region.json', formatJson({ towns, counties }));

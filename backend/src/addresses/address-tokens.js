@@ -38,18 +38,18 @@ const TOKEN_PATTERN = /#|\d{5}[- ]\d{4}\b|[\p{L}\p{N}]+/gu;
  * @returns {Array<{ text: string, word: string, segmentIndex: number }>}
  */
 export function tokenizeAddress(addressLine) {
-  return addressLine
+  const segments = addressLine
     .normalize('NFKC')
     .toLowerCase()
     .replace(/['’]/g, '')
-    .split(/[,;\n]/)
-    .flatMap((segment, segmentIndex) =>
-      (segment.match(TOKEN_PATTERN) ?? []).map((text) => ({
-        text,
-        word: WORD_BY_ABBREVIATION.get(text) ?? text,
-        segmentIndex,
-      })),
-    );
+    .split(/[,;\n]/);
+  const tokens = [];
+  segments.forEach((segment, segmentIndex) => {
+    for (const text of segment.match(TOKEN_PATTERN) ?? []) {
+      tokens.push({ text, word: WORD_BY_ABBREVIATION.get(text) ?? text, segmentIndex });
+    }
+  });
+  return tokens;
 }
 
 /** Omits spaces, so that "Mountain Home" equals "Mountainhome" and "P.A." equals "PA". */

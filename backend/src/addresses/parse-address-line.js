@@ -1,6 +1,6 @@
-import { County } from '../common/enums';
 import region from '../generated/region.json';
 import { buildNameKey, buildStreetKey, tokenizeAddress } from './address-tokens';
+import { AREA_BY_ZIP, REGION_STATE_CODE } from './postal-areas';
 
 const MAX_NAME_TOKEN_COUNT = 4;
 const ZIP_PATTERN = /^(\d{5})([- ]?\d{4})?$/;
@@ -30,7 +30,7 @@ const COUNTRY_INDEX = indexByName(
     'US',
   ]),
 );
-const COUNTY_INDEX = indexByName(Object.values(County).map((name) => [`${name} County`, name]));
+const COUNTY_INDEX = indexByName(region.countyNames.map((name) => [`${name} County`, name]));
 const STATE_INDEX = indexByName(
   region.states.flatMap(({ code, name }) =>
     [code, [...code].join('.'), name].map((spelling) => [spelling, code]),
@@ -87,13 +87,16 @@ function matchTown(tokens) {
   return match.value.id || isAfterStreet ? match : null;
 }
 
-function matchState(tokens, { town }) {
+function matchState(tokens, { town, zip }) {
   const match = town ? null : matchName(tokens, STATE_INDEX);
   if (!match || isPartOfLongerName(match)) {
     return null;
   }
+  // "12 Oak Rd in 18337" is not in Indiana.
+  const contradictsZip = AREA_BY_ZIP.has(zip) && match.value !== REGION_STATE_CODE;
   const isAmbiguous =
-    AMBIGUOUS_STATE_CODES.has(match.value.toLowerCase()) && match.prefix.length > 0;
+    (contradictsZip || AMBIGUOUS_STATE_CODES.has(match.value.toLowerCase())) &&
+    match.prefix.length > 0;
   return !isAmbiguous || matchTown(tokens.slice(0, match.startIndex)) ? match : null;
 }
 
@@ -124,4 +127,18 @@ function parseTokens(tokens, components) {
  * @returns {{ street: string, town?: { id: string|null, name: string }, county?: string,
  *   stateCode?: string, zip?: string }}
  */
-export const parseAddressLine = (addressLine) => parseTokens(tokenizeAddress(addressLine), {});
+export function parseAddressLine(addressLine) {
+  const tokens = tokenizeAddress(addressLine);
+  const zipIndex = tokens.findIndex(
+    (token, index) =>
+      STATE_INDEX.get(tokens[index - 1]?.word) === REGION_STATE_CODE &&
+      ZIP_PATTERN.test(token.text),
+  );
+  if (zipIndex === -1) {
+    return parseTokens(tokens, {});
+  }
+  // A unit, a county or the country can follow "PA 18337".
+  const suffix = parseTokens(tokens.slice(zipIndex + 1), {});
+  const address = parseTokens(tokens.slice(0, zipIndex + 1), { county: suffix.county });
+  return { ...address, street: `${address.street} ${suffix.street}`.trim() };
+}

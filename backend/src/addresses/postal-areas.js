@@ -1,5 +1,7 @@
 import region from '../generated/region.json';
 
+export const REGION_STATE_CODE = 'PA';
+
 const KILOMETERS_PER_DEGREE = { lat: 111, lng: 84 }; // at 41° north
 const MAX_ADJACENT_DISTANCE_KM = 10;
 

@@ -1,9 +1,8 @@
 // A refusal is returned as `{ error }`, the options of InvalidFieldException, so that an import
 // can collect one for each row.
+import { County } from '../common/enums';
 import { ErrorCode } from '../common/errors/error-code';
-import { AREA_BY_TOWN_ID, AREA_BY_ZIP, areAreasAdjacent } from './postal-areas';
-
-const REGION_STATE_CODE = 'PA';
+import { AREA_BY_TOWN_ID, AREA_BY_ZIP, areAreasAdjacent, REGION_STATE_CODE } from './postal-areas';
 
 const createRefusal = (error) => ({ error: { field: 'addressLine', ...error } });
 
@@ -46,9 +45,12 @@ function resolveZip({ zip, town }) {
  * @param {object} address A result of parseAddressLine.
  * @returns {{ area?: object, notice?: string, error?: object }}
  */
-export function resolveArea({ zip, town, stateCode = REGION_STATE_CODE }) {
+export function resolveArea({ zip, town, county, stateCode = REGION_STATE_CODE }) {
   if (stateCode !== REGION_STATE_CODE) {
     return createOutsideRefusal(`stateCode=${stateCode}`);
+  }
+  if (county && !Object.values(County).includes(county)) {
+    return createOutsideRefusal(`county=${county}`);
   }
   if (zip) {
     return resolveZip({ zip, town });
