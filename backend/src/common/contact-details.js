@@ -21,15 +21,16 @@ const US_PHONE_PATTERNS = [
   // Without an area code, only the words before it distinguish a number from a price range.
   /(?<=\b(?:call|text|phone|cell|tel)(?: me| us)?(?: at| on| is)?:? )[2-9]\d\d[.-]\d{4}\b/gi,
 ];
+const INTERNATIONAL_CANDIDATE_PATTERN = /\+[2-9][\d ().-]{7,20}/g;
 
 const linkify = new LinkifyIt({ fuzzyEmail: false }).tlds(
   ['app', 'homes', 'host', 'house', 'link', 'online', 'properties', 'rentals', 'site', 'vacations'],
   true,
 );
-const EXPLICIT_LINK_PATTERN = /^www\.|\/|\.(?:com|org|biz|io)$/i;
+const EXPLICIT_LINK_PATTERN = /^www\.|\/\/|\.(?:com|org|biz|io)\b/i;
 // A missing space after a full stop looks like a domain: "hot tub.It", "lake.House", "tub.it".
 const SENTENCE_START_PATTERN =
-  /\.(?:[A-Z][a-z]+|ac|am|as|at|be|by|do|id|im|in|is|it|mt|my|no|pa|pm|ps|so|st|to|tv)$/;
+  /^[^/]*\.[A-Z][a-z]+(?:\/|$)|\.(?:ac|am|as|at|be|by|do|id|im|in|is|it|mt|my|no|pa|pm|ps|so|st|to|tv)$/;
 // These name a booking channel and identify no property.
 const CHANNEL_NAME_PATTERN = /^(?:airbnb|booking|expedia|hotels|vrbo)\.com$/i;
 
@@ -46,9 +47,12 @@ export function findLinks(text) {
 }
 
 function findPhoneNumbers(text) {
-  const internationalNumbers = findPhoneNumbersInText(text)
-    .filter(({ number }) => number.countryCallingCode !== '1')
-    .map(({ startsAt, endsAt }) => text.slice(startsAt, endsAt));
+  const internationalNumbers = (text.match(INTERNATIONAL_CANDIDATE_PATTERN) ?? []).flatMap(
+    (candidate) =>
+      findPhoneNumbersInText(candidate).map(({ startsAt, endsAt }) =>
+        candidate.slice(startsAt, endsAt),
+      ),
+  );
   // A listing id in a link can have ten digits.
   const prose = findLinks(text).reduce((rest, link) => rest.replaceAll(link, ','), text);
   return [...matchPatterns(prose, US_PHONE_PATTERNS), ...internationalNumbers];

@@ -20,6 +20,7 @@ const ORDINARY_TEXTS = [
   'It sleeps ten.So weekends fill.No pets.My cleaner left.In winter we plow.Be quick.',
   'there is a hot tub.it needs weekly care.so does the pool',
   'It is on the lake.House rules are strict.Info on request.Rentals are weekly.',
+  'We have a pool.No/low setup fee preferred.',
   'Gross was $90k.Net was lower. We need help.Co-host must be local.',
   '4 bed/2.5 bath, 2,400 sq.ft. near Mt.Pocono, i.e. off Rt.611 and I-80, rated 4.92/5.',
   'We list on Airbnb, Vrbo and Booking.com.',
