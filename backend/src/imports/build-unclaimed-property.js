@@ -1,5 +1,6 @@
 import { parseAddressLine } from '../addresses/parse-address-line';
 import { resolveLocation } from '../addresses/resolve-address';
+import { PropertyTier } from '../common/enums';
 import { ErrorCode } from '../common/errors/error-code';
 
 const MISSING_STREET_ERROR = {
@@ -17,7 +18,7 @@ export function buildUnclaimedProperty({
   bedrooms,
   baths,
   sleeps,
-  tier,
+  tier = PropertyTier.STANDARD,
   listingUrl,
 }) {
   const address = parseAddressLine(addressLine);

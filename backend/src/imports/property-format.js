@@ -3,7 +3,7 @@ import { AREA_BY_TOWN_ID } from '../addresses/postal-areas';
 import { MAX_ADDRESS_LENGTH } from '../addresses/dto/address.dto';
 import { County, PropertyTier } from '../common/enums';
 import { buildUnclaimedProperty } from './build-unclaimed-property';
-import { parseEnumValue, parseNumber, parseText } from './csv/cell-parsers';
+import { parseEnumValue, parseNumber, parseText, parseUrl } from './csv/cell-parsers';
 import { CreateUnclaimedPropertyDto } from './dto/staff-property.dto';
 
 // Each `field` is also a key in the result of parseAddressLine.
@@ -68,7 +68,7 @@ export const PROPERTY_FORMAT = {
     {
       field: 'listingUrl',
       names: ['Listing link', 'Link', 'URL'],
-      parseCell: parseText,
+      parseCell: parseUrl,
       isOptional: true,
     },
     { field: 'county', names: ['County'], parseCell: parseCounty, isOptional: true },

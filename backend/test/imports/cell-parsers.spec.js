@@ -16,6 +16,7 @@ describe('parseNumber', () => {
     ['2,5', 2.5],
     ['0,475', 0.475],
     ['.5', 0.5],
+    ['1.204E+03', 1204],
     ['-3', -3],
   ])('reads %s as %d', (text, value) => {
     expect(parseNumber(text)).toEqual({ value });

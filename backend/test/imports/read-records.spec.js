@@ -1,5 +1,6 @@
 import 'reflect-metadata';
 import { readRecords } from '../../src/imports/csv/read-records';
+import { readTable } from '../../src/imports/csv/read-table';
 import { TOWN_STATS_FORMAT } from '../../src/imports/town-stats-format';
 
 const HEADER = 'Town,Listings,Average daily rate,Occupancy,Source,As of';
@@ -13,6 +14,8 @@ describe('readRecords', () => {
     ['no variation', CLEAN_FILE],
     ['a byte-order mark', `\uFEFF${CLEAN_FILE}`],
     ['CRLF line endings', CLEAN_FILE.replaceAll('\n', '\r\n')],
+    ['CR line endings', CLEAN_FILE.replaceAll('\n', '\r')],
+    ['quoted cells before CRLF', CLEAN_FILE.replace(/[^,\n]+/g, '"$&"').replaceAll('\n', '\r\n')],
     ['semicolons', CLEAN_FILE.replaceAll(',', ';')],
     ['tabs', CLEAN_FILE.replaceAll(',', '\t')],
     ['a delimiter directive', `sep=;\n${CLEAN_FILE.replaceAll(',', ';')}`],
@@ -108,5 +111,18 @@ describe('readRecords', () => {
       code: 'CSV_INVALID',
       reason: expect.stringContaining(reason),
     });
+  });
+});
+
+describe('a file of several parser chunks', () => {
+  it('is read intact wherever in a row the chunk boundary falls', async () => {
+    const quotedRow = `${ROW.replace(/[^,]+/g, '"$&"')}\r\n`;
+
+    for (let offset = 0; offset < quotedRow.length; offset += 1) {
+      const content = `${HEADER}${' '.repeat(offset)}\r\n${quotedRow.repeat(1_100)}`;
+      const { rows } = await readTable(Buffer.from(content), TOWN_STATS_FORMAT.columns);
+
+      expect(rows.filter(({ cells }) => cells.join() === ROW)).toHaveLength(1_100);
+    }
   });
 });

@@ -1,12 +1,14 @@
 // A cell parser takes non-empty text and returns `{ value }`, or `{ reason }` for the user.
+import { plainToInstance } from 'class-transformer';
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
+import { UrlField } from '../../common/fields';
 
 dayjs.extend(customParseFormat);
 
 const NUMBER_FORMATS = [
   {
-    pattern: /^-?(\d+|[1-9]\d{0,2}(,\d{3})+|[1-9]\d{0,2}( \d{3})+|(?=\.))(\.\d+)?$/,
+    pattern: /^-?(\d+|[1-9]\d{0,2}(,\d{3})+|[1-9]\d{0,2}( \d{3})+|(?=\.))(\.\d+)?(e[+-]?\d+)?$/i,
     groupSeparator: /[, ]/g,
   },
   { pattern: /^-?(\d+|[1-9]\d{0,2}([. ]\d{3})+),\d+$/, groupSeparator: /[. ]/g },
@@ -18,6 +20,13 @@ const TIME_SUFFIX_PATTERN = /[T ]\d{1,2}:\d{2}.*$/;
 const DOTTED_DATE_PATTERN = /^\d{1,2}\.\d/;
 
 export const parseText = (text) => ({ value: text });
+
+class UrlCell {
+  @UrlField()
+  value;
+}
+
+export const parseUrl = (text) => plainToInstance(UrlCell, { value: text });
 
 export function parseNumber(text) {
   const format = NUMBER_FORMATS.find(({ pattern }) => pattern.test(text));

@@ -44,21 +44,26 @@ function assertValidHeader({ headings }, columns) {
  * Finds the row and the delimiter that yield the most known column names. Papa Parse's own guess
  * counts fields, which a title row or the commas in an address mislead.
  *
- * @returns {{ delimiter: string, rowNumber: number, headings: Array<{ name: string, column?: object }> }}
+ * @returns {{ delimiter: string, newline: string, rowNumber: number,
+ *   headings: Array<{ name: string, column?: object }> }}
  */
 export function findHeader(text, columns) {
   const columnByName = indexColumnsByName(columns);
+  // Splitting at LF also reads mixed line endings; each cell is trimmed of its CR.
+  const newline = text.includes('\n') ? '\n' : '\r';
   const candidates = DELIMITERS.flatMap((delimiter) =>
-    Papa.parse(text.slice(0, SEARCH_LENGTH), { delimiter, preview: SEARCH_ROW_COUNT }).data.map(
-      (cells, rowIndex) => {
-        const headings = cells.map((cell) => ({
-          name: cell.trim(),
-          column: columnByName.get(normalizeName(cell)),
-        }));
-        const matchCount = headings.filter(({ column }) => column).length;
-        return { delimiter, rowNumber: rowIndex + 1, headings, matchCount };
-      },
-    ),
+    Papa.parse(text.slice(0, SEARCH_LENGTH), {
+      delimiter,
+      newline,
+      preview: SEARCH_ROW_COUNT,
+    }).data.map((cells, rowIndex) => {
+      const headings = cells.map((cell) => ({
+        name: cell.trim(),
+        column: columnByName.get(normalizeName(cell)),
+      }));
+      const matchCount = headings.filter(({ column }) => column).length;
+      return { delimiter, newline, rowNumber: rowIndex + 1, headings, matchCount };
+    }),
   );
   const [header] = candidates.sort((first, second) => second.matchCount - first.matchCount);
   assertValidHeader(header, columns);

@@ -1,12 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { plainToInstance } from 'class-transformer';
-import { validateSync } from 'class-validator';
-import { REQUIRED_MESSAGE } from '../../common/fields/define-field';
 import { iterateBatches } from '../iterate-batches';
+import { createRowParser } from './create-row-parser';
 import { readTable } from './read-table';
 
 const BATCH_SIZE = 100;
-const MAX_CELL_LENGTH = 2_000;
 
 /**
  * @typedef {object} CsvFormat
@@ -19,55 +16,6 @@ const MAX_CELL_LENGTH = 2_000;
  * @property {string} keyField The column that gets the error when two such rows differ.
  * @property {(record: object) => { title: string, detail: string }} describeRecord
  */
-
-const normalizeCell = (cell = '') =>
-  cell
-    .normalize()
-    .replace(/[\u200B\uFEFF]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
-
-function parseCell(cell, column) {
-  if (cell?.length > MAX_CELL_LENGTH) {
-    return { reason: `This is longer than ${MAX_CELL_LENGTH.toLocaleString('en-US')} characters.` };
-  }
-  const text = normalizeCell(cell);
-  if (text) {
-    return column.parseCell(text);
-  }
-  return column.isOptional ? {} : { reason: REQUIRED_MESSAGE };
-}
-
-function parseRow(cells, headings, { dtoClass, buildRecord }) {
-  if (cells.slice(headings.length).some((cell) => cell.trim())) {
-    const reason =
-      'This row has more cells than the header. Put quotation marks around a value that contains a comma.';
-    return { errors: [{ reason }] };
-  }
-
-  const values = {};
-  const errors = [];
-  headings.forEach(({ column }, cellIndex) => {
-    const { value, reason } = column ? parseCell(cells[cellIndex], column) : {};
-    if (reason) {
-      errors.push({ field: column.field, reason });
-    } else if (value !== undefined) {
-      values[column.field] = value;
-    }
-  });
-
-  const dto = plainToInstance(dtoClass, values);
-  for (const { property, constraints } of validateSync(dto, { stopAtFirstError: true })) {
-    if (!errors.some(({ field }) => field === property)) {
-      errors.push({ field: property, reason: Object.values(constraints)[0] });
-    }
-  }
-  if (errors.length > 0) {
-    return { errors };
-  }
-  const { record, error } = buildRecord(dto);
-  return { record, errors: error ? [error] : [] };
-}
 
 /** An error can name an optional column that the file lacks, or no column. */
 function toRowError({ field, reason }, { rowNumber, cells }, headings, columns) {
@@ -85,6 +33,7 @@ function toRowError({ field, reason }, { rowNumber, cells }, headings, columns) 
  */
 export async function readRecords(buffer, format) {
   const { headings, rows } = await readTable(buffer, format.columns);
+  const parseRow = createRowParser(headings, format);
   const entryByKey = new Map();
   const rowErrors = [];
 
@@ -102,7 +51,7 @@ export async function readRecords(buffer, format) {
 
   for await (const batch of iterateBatches(rows, BATCH_SIZE)) {
     for (const row of batch) {
-      const result = parseRow(row.cells, headings, format);
+      const result = parseRow(row.cells);
       const errors = result.record ? addRecord(result.record, row.rowNumber) : result.errors;
       rowErrors.push(...errors.map((error) => toRowError(error, row, headings, format.columns)));
     }

@@ -8,9 +8,9 @@ import { iterateBatches } from '../iterate-batches';
 import { findHeader } from './find-header';
 import { InvalidCsvException } from './invalid-csv-exception';
 
-const CHUNK_LENGTH = 131_072;
+const CHUNK_LENGTH = 65_536;
 // Excel reads this line as a setting and shows no row for it.
-const DELIMITER_DIRECTIVE_PATTERN = /^sep=.\n/i;
+const DELIMITER_DIRECTIVE_PATTERN = /^sep=.\r?\n/i;
 
 function decodeText(buffer) {
   if (!isUtf8(buffer) || buffer.includes(0)) {
@@ -64,7 +64,7 @@ function parseRows(text, header) {
   return new Promise((resolve, reject) => {
     Papa.parse(source, {
       delimiter: header.delimiter,
-      newline: '\n',
+      newline: header.newline,
       step: appendRow,
       complete: () => resolve(rows),
       error: reject,
@@ -78,7 +78,7 @@ function parseRows(text, header) {
  * @returns {Promise<{ headings: object[], rows: Array<{ rowNumber: number, cells: string[] }> }>}
  */
 export async function readTable(buffer, columns) {
-  const text = decodeText(buffer).replace(/\r\n?/g, '\n').replace(DELIMITER_DIRECTIVE_PATTERN, '');
+  const text = decodeText(buffer).replace(DELIMITER_DIRECTIVE_PATTERN, '');
   if (!text.trim()) {
     throw createEmptyFileException();
   }

@@ -13,7 +13,7 @@ export class CreateUnclaimedPropertyDto extends PickType(CreatePropertyDto, [
   'listingUrl',
 ]) {
   @EnumField(PropertyTier, { isOptional: true, description: 'Defaults to `standard`.' })
-  tier = PropertyTier.STANDARD;
+  tier;
 }
 
 export class StaffPropertyDto {
