@@ -81,6 +81,10 @@ describe('the demo data', () => {
     ['private-owner', '/conversations'],
     ['cohost', '/leads'],
     ['cohost', '/conversations'],
+    ['staff', '/staff/profiles'],
+    ['staff', '/staff/claims'],
+    ['staff', '/staff/reviews'],
+    ['staff', '/staff/reports'],
   ])('gives %s several items at %s', async (login, path) => {
     expect((await getBody(login, path)).items.length).toBeGreaterThan(1);
   });
