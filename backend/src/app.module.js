@@ -7,6 +7,7 @@ import { AddressesModule } from './addresses/addresses.module';
 import { AccessGuard } from './auth/access.guard';
 import { AuthModule } from './auth/auth.module';
 import { SessionGuard } from './auth/session.guard';
+import { SessionsModule } from './auth/sessions.module';
 import { BlocksModule } from './blocks/blocks.module';
 import { CardsModule } from './cards/cards.module';
 import { ClaimsModule } from './claims/claims.module';
@@ -43,6 +44,7 @@ import { UsersModule } from './users/users.module';
     RealtimeModule,
     RateLimitsModule,
     HealthModule,
+    SessionsModule,
     AuthModule,
     UsersModule,
     TownsModule,

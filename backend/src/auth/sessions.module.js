@@ -1,10 +1,10 @@
 import { Module } from '@nestjs/common';
-import { SessionStrategy } from './session.strategy';
+import { BearerTokenStrategy } from './bearer-token.strategy';
 import { SessionsRepository } from './sessions.repository';
 import { SessionsService } from './sessions.service';
 
 @Module({
-  providers: [SessionsService, SessionsRepository, SessionStrategy],
+  providers: [SessionsService, SessionsRepository, BearerTokenStrategy],
   exports: [SessionsService, SessionsRepository],
 })
 export class SessionsModule {}

@@ -1,19 +1,20 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { PassportStrategy } from '@nestjs/passport';
 import { Strategy } from 'passport-http-bearer';
-import { SessionsService } from './sessions.service';
 
+/**
+ * Extracts the token for SessionGuard. Passport keeps one strategy per process, shared by every
+ * application in it, so the strategy holds no service.
+ */
 @Injectable()
-@Dependencies(SessionsService)
-export class SessionStrategy extends PassportStrategy(Strategy) {
-  constructor(sessionsService) {
+export class BearerTokenStrategy extends PassportStrategy(Strategy) {
+  constructor() {
     super({ passReqToCallback: true });
-    this.sessionsService = sessionsService;
   }
 
   validate(request, token) {
     // passport-http-bearer also reads `access_token` from the URL, where proxies would log it.
     const isFromHeader = /^Bearer \S/i.test(request.headers.authorization);
-    return isFromHeader ? this.sessionsService.findUserByToken(token) : null;
+    return isFromHeader ? token : null;
   }
 }
