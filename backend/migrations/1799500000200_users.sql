@@ -55,3 +55,19 @@ CREATE POLICY select_own ON user_identities FOR SELECT
 
 -- No grant: only sign-in reads sessions, through the privileged pool.
 ALTER TABLE sessions ENABLE ROW LEVEL SECURITY;
+
+-- The first statement of every write transaction. delete_account takes the same lock exclusively,
+-- so a request that was authenticated before a deletion cannot store anything after it.
+CREATE FUNCTION begin_user_write(user_id uuid) RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM set_config('app.user_id', user_id::text, true);
+  PERFORM pg_advisory_xact_lock_shared(uuid_hash_extended(user_id, 0));
+  IF EXISTS (SELECT FROM users WHERE id = user_id AND deleted_at IS NOT NULL) THEN
+    PERFORM raise_api_error(
+      401, 'SESSION_REQUIRED', 'The account was deleted', 'Please sign in to continue.'
+    );
+  END IF;
+END
+$$;
+GRANT EXECUTE ON FUNCTION begin_user_write TO pinekey_app;

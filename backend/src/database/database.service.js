@@ -35,7 +35,7 @@ export class DatabaseService {
     const commitListeners = [];
     const result = await runWithClient(this.pool, (client) =>
       executeTransaction(client, async () => {
-        await executeStatement(client, SET_USER_SQL, [userId]);
+        await executeStatement(client, 'SELECT begin_user_write($1)', [userId]);
         return this.contextStorage.run({ userId, client, commitListeners }, callback);
       }),
     );

@@ -32,4 +32,10 @@ export class UsersRepository {
       [displayName, phone, roles, disabledNotificationKinds],
     );
   }
+
+  /** Returns the ids of the deleted photos. */
+  async deleteCurrentUser() {
+    const rows = await this.database.queryRows('SELECT delete_account() AS photo_id');
+    return rows.map((row) => row.photoId);
+  }
 }
