@@ -10,6 +10,13 @@ import { PostgresIoAdapter } from './realtime/postgres-io.adapter';
 
 const CORS_PREFLIGHT_MAX_AGE_SECONDS = 7_200;
 
+const HELMET_OPTIONS = {
+  // The web version loads photos from this origin.
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+  // The directive would break Swagger UI, whose URLs are all relative, on a plain HTTP server.
+  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+};
+
 // A cached response would outlive a privacy change.
 function disableCaching(request, response, next) {
   response.setHeader('Cache-Control', 'no-store');
@@ -38,8 +45,7 @@ export async function createApplication(options) {
   app.useLogger(app.get(Logger));
   app.set('trust proxy', config.TRUST_PROXY);
   app.set('etag', false);
-  // The web version loads photos from this origin.
-  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }), disableCaching);
+  app.use(helmet(HELMET_OPTIONS), disableCaching);
   app.enableCors({ origin: config.CORS_ORIGINS, maxAge: CORS_PREFLIGHT_MAX_AGE_SECONDS });
   app.useBodyParser('json', { limit: `${JSON_BODY_LIMIT_KB}kb` });
   app.useWebSocketAdapter(new PostgresIoAdapter(app));

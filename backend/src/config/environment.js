@@ -3,7 +3,10 @@ import { Expose, plainToInstance, Transform, Type } from 'class-transformer';
 import { IsInt, IsNotEmpty, Matches, Max, Min, MinLength, validateSync } from 'class-validator';
 import { StartupError } from './startup-error';
 
-const CommaSeparatedList = () => Transform(({ value }) => value?.match(/[^\s,]+/g) ?? []);
+const removeTrailingSlashes = (url) => url?.replace(/\/+$/, '');
+const splitList = (text) => text?.match(/[^\s,]+/g) ?? [];
+
+const CommaSeparatedList = () => Transform(({ value }) => splitList(value));
 
 class Environment {
   @Expose()
@@ -18,7 +21,7 @@ class Environment {
   PORT = 3000;
 
   @Expose()
-  @Transform(({ value }) => value?.replace(/\/+$/, ''))
+  @Transform(({ value }) => removeTrailingSlashes(value))
   @Matches(/^https?:\/\/\S+$/, { message: '$property must be an http(s):// URL' })
   PUBLIC_URL;
 
@@ -39,7 +42,7 @@ class Environment {
   STORAGE_DIRECTORY;
 
   @Expose()
-  @CommaSeparatedList()
+  @Transform(({ value }) => splitList(value).map(removeTrailingSlashes))
   CORS_ORIGINS = [];
 
   /** The number of reverse proxies in front of the server. */
