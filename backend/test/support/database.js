@@ -1,4 +1,5 @@
 import { buildDatabaseUrl, createDatabaseIfMissing } from '../../dev/database-admin';
+import { insertTableRow, toSnakeCase } from '../../dev/insert-row';
 import { APPLICATION_ROLE, createPool, runWithClient } from '../../src/database/connection-pool';
 import { executeStatement, executeTransaction } from '../../src/database/statements';
 
@@ -8,8 +9,6 @@ const DATABASE_NAME = `${TEST_TEMPLATE_DATABASE}_${JEST_WORKER_ID}`;
 export const TEST_DATABASE_URL = buildDatabaseUrl(DATABASE_NAME);
 
 const pool = createPool({ connectionString: TEST_DATABASE_URL, max: 4 });
-
-const toSnakeCase = (name) => name.replace(/[A-Z]|\d+/g, (part) => `_${part.toLowerCase()}`);
 
 export const createTestDatabase = () =>
   createDatabaseIfMissing(DATABASE_NAME, TEST_TEMPLATE_DATABASE);
@@ -32,16 +31,7 @@ export function queryAsUser(account, sql, parameters) {
   );
 }
 
-/** Inserts `values`, whose keys are camelCase column names, and returns the stored row. */
-export async function insertRow(tableName, values) {
-  const columns = Object.keys(values).map(toSnakeCase);
-  const placeholders = columns.map((column, index) => `$${index + 1}`);
-  const [row] = await queryAsAdmin(
-    `INSERT INTO ${tableName} (${columns}) VALUES (${placeholders}) RETURNING *`,
-    Object.values(values),
-  );
-  return row;
-}
+export const insertRow = (tableName, values) => insertTableRow(pool, tableName, values);
 
 export async function updateRow(tableName, id, values) {
   const assignments = Object.keys(values).map(
