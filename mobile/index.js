@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { App } from './App';
+import { createSocket } from './src/api/socket';
+import { platformSignIn } from './src/platform/platformSignIn';
+
+const services = {
+  apiUrl: Constants.expoConfig.extra.apiUrl,
+  createSocket,
+  platformSignIn,
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,5 @@
+/** @import { PropertyCardPageDto } from '../generated/api-types' */
+import { apiClient } from './client';
+
+/** @returns {Promise<PropertyCardPageDto>} */
+export const listCards = (params) => apiClient.get('/property-cards', { params });

@@ -1,0 +1,57 @@
+import { useController } from 'react-hook-form';
+import { validateText } from '../../utils/fieldRules';
+import { formatNumber } from '../../utils/formatText';
+import { FieldFrame } from './FieldFrame';
+import { MarkedQuote } from './MarkedQuote';
+import { buildReturnKeyProps } from './returnKeyProps';
+import { TextBox } from './TextBox';
+
+/**
+ * A text field of a react-hook-form `form`. Like every field, it is required unless `isOptional`,
+ * and takes its `limits` from generated/api-limits.js. Text past a limit is kept and flagged.
+ */
+export function TextField({
+  form,
+  name,
+  label,
+  hint,
+  isOptional,
+  limits,
+  nextFieldName,
+  ...inputProps
+}) {
+  const { field, fieldState } = useController({
+    control: form.control,
+    name,
+    rules: {
+      validate: (value) => validateText(value ?? '', { isRequired: !isOptional, ...limits }),
+    },
+  });
+  const text = field.value ?? '';
+  const { message, markedTexts } = fieldState.error ?? {};
+  const hasCounter = inputProps.multiline && limits?.maxLength;
+
+  return (
+    <FieldFrame
+      label={label}
+      isOptional={isOptional}
+      hint={hint}
+      errorMessage={message}
+      counterText={
+        hasCounter && `${formatNumber([...text].length)} / ${formatNumber(limits.maxLength)}`
+      }
+    >
+      <TextBox
+        ref={field.ref}
+        label={label}
+        value={text}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        isInvalid={fieldState.invalid}
+        {...buildReturnKeyProps(form, nextFieldName)}
+        {...inputProps}
+      />
+      {markedTexts?.length > 0 && <MarkedQuote text={text} markedTexts={markedTexts} />}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,20 @@
+import { Column, Row } from './Stack';
+import { Caption, Text } from './Text';
+
+/** A titled part of a screen. `accessory` sits at the end of the title's line. */
+export function Section({ title, description, accessory, children }) {
+  return (
+    <Column>
+      <Column gap="xxs">
+        <Row justify="space-between">
+          <Text variant="title" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {accessory}
+        </Row>
+        {Boolean(description) && <Caption>{description}</Caption>}
+      </Column>
+      {children}
+    </Column>
+  );
+}

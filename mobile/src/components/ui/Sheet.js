@@ -1,0 +1,110 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsInSheetContext } from '../../context/IsInSheetContext';
+import { addDismissListener } from '../../platform/dismissListener';
+import { defineStyles, spacing } from '../../theme';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+const renderBackdrop = (props) => (
+  <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+);
+
+/**
+ * A bottom sheet as tall as its content, or full height for content that changes as the user
+ * types. The content renders at the root, outside its screen's React context.
+ */
+export function Sheet({ isOpen, onClose, title, isFullHeight = false, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef(null);
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      modalRef.current.present();
+    } else if (isPresentedRef.current) {
+      modalRef.current.dismiss();
+    }
+    isPresentedRef.current = isOpen;
+  }, [isOpen]);
+
+  useEffect(() => (isOpen ? addDismissListener(onClose) : undefined), [isOpen, onClose]);
+
+  function handleDismiss() {
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      topInset={insets.top + spacing.lg}
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+        >
+          <Row justify="space-between">
+            <Text variant="title" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} style={styles.closeButton} />
+          </Row>
+          <IsInSheetContext value={true}>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+// The library's own background and handle announce themselves as sliders.
+function SheetBackground({ style }) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+const useStyles = defineStyles(({ colors, radius }) => ({
+  background: {
+    borderTopLeftRadius: radius.lg + spacing.sm,
+    borderTopRightRadius: radius.lg + spacing.sm,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginVertical: spacing.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.border,
+  },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl },
+  closeButton: { marginRight: -spacing.md },
+}));

@@ -1,0 +1,20 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** The base of every control: a button that shows when it is pressed or disabled. */
+export function Touchable({ label, onPress, isDisabled = false, style, ...pressableProps }) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress?.()}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

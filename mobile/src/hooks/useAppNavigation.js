@@ -1,0 +1,15 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { RouteName } from '../constants/routeNames';
+
+/** The navigation object, plus `openTab`, and a `goBack` that also works without history. */
+export function useAppNavigation() {
+  const navigation = useNavigation();
+  return useMemo(() => {
+    const openTab = (tabName, params) =>
+      navigation.dispatch(StackActions.popTo(RouteName.TABS, { screen: tabName, params }));
+    const goBack = () =>
+      navigation.canGoBack() ? navigation.goBack() : openTab(RouteName.EXPLORE);
+    return { ...navigation, openTab, goBack };
+  }, [navigation]);
+}

@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCurrentUser } from '../hooks/useCurrentUser';
+import { NotFoundScreen } from '../screens/NotFoundScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+
+/**
+ * Shows sign-in, then the name and role choice, instead of a screen that needs them. The route
+ * and its parameters stay as they are, so the user continues the action that they started.
+ */
+function AccessGate({ definition, children }) {
+  const user = useCurrentUser();
+  const isFocused = useIsFocused();
+  if (!user) {
+    return definition.isPublic ? children : <SignInScreen />;
+  }
+  if (!user.displayName || user.roles.length === 0) {
+    return isFocused && <WelcomeScreen />;
+  }
+  return definition.isStaffOnly && !user.isStaff ? <NotFoundScreen /> : children;
+}
+
+/** The props of a navigator's Screen element for a RouteDefinition. */
+export const buildScreenProps = (definition) => ({
+  name: definition.name,
+  component: definition.component,
+  layout: ({ children }) => <AccessGate definition={definition}>{children}</AccessGate>,
+  // A native modal would cover the root's sheets, dialogs and toasts on iOS.
+  options: {
+    title: definition.title,
+    animation: definition.isModal ? 'slide_from_bottom' : undefined,
+  },
+});

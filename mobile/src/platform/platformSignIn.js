@@ -1,0 +1,2 @@
+/** The web version signs in by e-mail only. */
+export const platformSignIn = { isAvailable: false };

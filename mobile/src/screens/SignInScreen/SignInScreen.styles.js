@@ -1,0 +1,11 @@
+import { defineStyles } from '../../theme';
+
+export const MARK_SIZE = 68;
+
+export const useStyles = defineStyles(({ spacing }) => ({
+  hero: { height: 240 },
+  content: { marginTop: -MARK_SIZE / 2, paddingHorizontal: spacing.xl },
+  closeButton: { position: 'absolute', left: spacing.lg },
+  separatorLine: { flex: 1 },
+  codeInput: { fontSize: 24, letterSpacing: 8, textAlign: 'center' },
+}));

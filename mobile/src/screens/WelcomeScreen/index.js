@@ -1,0 +1,49 @@
+import { useForm } from 'react-hook-form';
+import { RolesField } from '../../components/account/RolesField';
+import { TextField } from '../../components/form';
+import { AppMark } from '../../components/illustrations/AppMark';
+import { Screen, ScrollBody } from '../../components/layout';
+import { Button, Column, Row, Text, TextButton } from '../../components/ui';
+import { UpdateUserLimits } from '../../generated/api-limits';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useQueuedWrite } from '../../hooks/useOutbox';
+import { useSignOut } from '../../hooks/useSignOut';
+
+/** The name and role choice after a first sign-in. */
+export function WelcomeScreen() {
+  const user = useCurrentUser();
+  const confirmSignOut = useSignOut();
+  const form = useForm({
+    defaultValues: { displayName: user.displayName ?? '', roles: user.roles },
+  });
+  const submitForm = useFormSubmit(form, useQueuedWrite('updateUser'));
+
+  return (
+    <Screen footer={<Button label="Continue" onPress={submitForm} />}>
+      <ScrollBody>
+        <Row justify="space-between">
+          <AppMark size={52} />
+          <TextButton label="Sign out" color="textSubtle" onPress={confirmSignOut} />
+        </Row>
+        <Column gap="xs">
+          <Text variant="display" role="heading">
+            Welcome to Pinekey
+          </Text>
+          <Text color="textSubtle">Two quick things. You can change both later.</Text>
+        </Column>
+        <TextField
+          form={form}
+          name="displayName"
+          label="Your name"
+          hint="A private search never shows it."
+          limits={UpdateUserLimits.displayName}
+          autoComplete="name"
+          autoCapitalize="words"
+          enterKeyHint="done"
+        />
+        <RolesField form={form} />
+      </ScrollBody>
+    </Screen>
+  );
+}

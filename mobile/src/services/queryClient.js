@@ -1,0 +1,19 @@
+import { QueryClient } from '@tanstack/react-query';
+
+// With networkMode 'always', a request made offline fails instead of pausing, so the screen can
+// say so. services/connectivity.js refetches when the connection returns.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+/**
+ * Query options for revealed details, shared contacts and staff data: never written to the
+ * device, and dropped from memory as soon as no screen shows them.
+ */
+export const MEMORY_ONLY = { gcTime: 0, meta: { isMemoryOnly: true } };
+
+/** Refetches what is on screen. Other screens refetch when they regain focus. */
+export const refreshQueries = () => queryClient.invalidateQueries();

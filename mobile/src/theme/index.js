@@ -1,0 +1,4 @@
+export * from './artworkColors';
+export * from './defineStyles';
+export * from './ThemeRoot';
+export * from './tokens';

@@ -1,0 +1,93 @@
+// Runs the whole app against a fake API and the in-memory socket server.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { App } from '../../App';
+import { InMemorySocketServer } from '../../dev/InMemorySocketServer';
+import { apiClient } from '../../src/api/client';
+import { writeSecret } from '../../src/platform/secretStorage';
+import { buildAccountStorageKey } from '../../src/stores/accountStores';
+import { useConnectionStore } from '../../src/stores/connectionStore';
+import { useSessionStore } from '../../src/stores/sessionStore';
+import { FakeApi } from './FakeApi';
+import { storedFileUris } from './fileSystemMock';
+
+/** @type {FakeApi} New for each test. */
+export let api;
+/** @type {InMemorySocketServer} New for each test. */
+export let socketServer;
+
+configure({ asyncUtilTimeout: 10_000 });
+// Query updates then arrive within the act() scope that caused them.
+notifyManager.setScheduler(queueMicrotask);
+
+beforeEach(async () => {
+  api = new FakeApi();
+  socketServer = new InMemorySocketServer();
+  apiClient.defaults.adapter = api.adapter;
+  useConnectionStore.setState(useConnectionStore.getInitialState());
+  storedFileUris.clear();
+  await AsyncStorage.clear();
+  jest.clearAllMocks();
+});
+
+afterEach(() => {
+  if (api.contractViolations.length > 0) {
+    throw new Error(`Requests that break openapi.json:\n${api.contractViolations.join('\n')}`);
+  }
+});
+
+/** Runs `action`, then lets the requests and renders that it started finish. */
+export const runAndSettle = (action) =>
+  act(async () => {
+    await action?.();
+    await new Promise((resolve) => setTimeout(resolve));
+  });
+
+/** Opens `path`, signed in as `user` if given, otherwise with the session on the device, if any. */
+export async function launchApp({ user, path = '/', services } = {}) {
+  if (user) {
+    await writeSecret('pinekey.session', JSON.stringify({ token: `token-${user.id}`, user }));
+    api.respond('GET /me', user);
+  }
+  Linking.getInitialURL.mockResolvedValue(`pinekey:/${path}`);
+  const defaultServices = {
+    apiUrl: 'http://127.0.0.1',
+    createSocket: socketServer.createSocket,
+    platformSignIn: { isAvailable: false },
+  };
+  render(<App services={{ ...defaultServices, ...services }} />);
+  await waitFor(() => screen.UNSAFE_getAllByProps({ role: 'main' }), { interval: 5 });
+  await runAndSettle();
+}
+
+/** Kills the app and launches it again with what it stored on the device. */
+export async function relaunchApp(options) {
+  screen.unmount();
+  await launchApp(options);
+}
+
+/** Changes the device's connection, before or after launchApp. */
+export function setIsOnline(isOnline) {
+  api.isReachable = isOnline;
+  return runAndSettle(() => {
+    socketServer.setIsReachable(isOnline);
+    NetInfo.addEventListener.mock.lastCall?.[0]({ isConnected: isOnline });
+  });
+}
+
+export const emitServerEvent = (eventName, payload) =>
+  runAndSettle(() => socketServer.emitToClient(eventName, payload));
+
+/** Everything that the app has stored on the device, as one string. */
+export async function readDeviceStorage() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+/** Waits until the current account's stored query cache, written once a second, holds `text`. */
+export function waitUntilStored(text) {
+  const key = buildAccountStorageKey(useSessionStore.getState().user?.id ?? 'visitor', 'queries');
+  return waitFor(async () => expect(await AsyncStorage.getItem(key)).toContain(text));
+}
