@@ -15,6 +15,7 @@ export class ReceivedPitchMapper {
       ...toPitch(row, Role.OWNER),
       cohost: this.cohostSummaryMapper.toSummary({
         ...row,
+        businessName: row.businessName ?? 'Deleted account',
         // A logo is served only while its profile is listed.
         logoPhotoId: row.isCohostListed ? row.logoPhotoId : null,
       }),

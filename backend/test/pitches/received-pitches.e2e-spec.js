@@ -63,6 +63,22 @@ describe('GET /properties/:id/pitches', () => {
     ]);
   });
 
+  it('keeps the pitch of a deleted account, without its personal data', async () => {
+    const { property, cohost } = await createConversation();
+    await createApiClient(cohost).delete('/me').expect(204);
+
+    const { items } = await listPitches(property);
+
+    expect(items).toMatchObject([
+      {
+        status: 'closed',
+        body: '',
+        isCohostListed: false,
+        cohost: { businessName: 'Deleted account', experienceYears: null },
+      },
+    ]);
+  });
+
   it('pages open pitches first, newest first', async () => {
     const property = await createSeekingProperty();
     for (const pitch of [

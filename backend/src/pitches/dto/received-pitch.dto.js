@@ -1,9 +1,10 @@
 import { CohostSummaryDto } from '../../cohosts/dto/cohost-summary.dto';
 import { defineEnum } from '../../common/define-enum';
-import { Service } from '../../common/enums';
+import { FeeModel, Service } from '../../common/enums';
 import {
   BooleanField,
   EnumField,
+  IntegerField,
   NumberField,
   ObjectField,
   StringField,
@@ -14,9 +15,27 @@ import { PitchDto } from './pitch.dto';
 
 const CostInput = defineEnum('CostInput', ['revenue', 'monthly_hours']);
 
+/** Deleting an account erases these fields, so here they can be null. */
+export class PitchSenderDto extends CohostSummaryDto {
+  @IntegerField({ isNullable: true })
+  experienceYears;
+
+  @EnumField(FeeModel, { isNullable: true })
+  feeModel;
+
+  @NumberField({ isNullable: true })
+  feeValue;
+
+  @IntegerField({ isNullable: true })
+  capacityCurrent;
+
+  @IntegerField({ isNullable: true })
+  capacityMax;
+}
+
 /** A pitch as the owner's inbox and comparison show it. */
 export class ReceivedPitchDto extends PitchDto {
-  @ObjectField(CohostSummaryDto)
+  @ObjectField(PitchSenderDto)
   cohost;
 
   @BooleanField({ description: 'False for a suspended or deleted co-host: no profile opens.' })
