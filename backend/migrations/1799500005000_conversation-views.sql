@@ -28,8 +28,10 @@ WHERE user_id = (SELECT current_user_id())
 
 GRANT SELECT ON own_conversations TO pinekey_app;
 
-CREATE VIEW conversation_messages WITH (security_barrier) AS
+-- Internal: each message as each party may see it.
+CREATE VIEW participant_messages AS
 SELECT
+  participant.user_id,
   message.id, message.conversation_id, message.sequence, message.sender_role, message.kind,
   message.body, message.sent_at,
   CASE WHEN message.sender_role = participant.role THEN message.client_id END AS client_id,
@@ -40,7 +42,13 @@ SELECT
 FROM messages AS message
 JOIN conversation_participants AS participant ON participant.id = message.conversation_id
 LEFT JOIN pitches AS pitch ON pitch.id = message.pitch_id
-LEFT JOIN quote_requests AS quote_request ON quote_request.id = message.quote_request_id
-WHERE participant.user_id = (SELECT current_user_id());
+LEFT JOIN quote_requests AS quote_request ON quote_request.id = message.quote_request_id;
+
+CREATE VIEW conversation_messages WITH (security_barrier) AS
+SELECT
+  id, conversation_id, sequence, sender_role, kind, body, sent_at, client_id, viewer_role, pitch,
+  quote_request_id, quote_request_note
+FROM participant_messages
+WHERE user_id = (SELECT current_user_id());
 
 GRANT SELECT ON conversation_messages TO pinekey_app;

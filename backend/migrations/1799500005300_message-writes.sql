@@ -3,19 +3,21 @@ LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
   SELECT open_owner_conversation(property_id, cohost_id)
 $$;
 
--- Returns the id of the stored message. A repeated client id returns the first message, even
--- when the conversation has since become read-only.
+-- Returns the stored message. A repeated client id returns the first message, even when
+-- the conversation has since become read-only.
 CREATE FUNCTION send_message(target_conversation_id uuid, message_client_id text, message_body text)
-RETURNS uuid
+RETURNS SETOF conversation_messages
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   sender conversation_participants := lock_own_conversation(target_conversation_id);
   stored_message messages;
+  message_id uuid;
 BEGIN
   SELECT * INTO stored_message FROM messages
   WHERE sender_id = sender.user_id AND client_id = message_client_id;
   IF stored_message.conversation_id = target_conversation_id THEN
-    RETURN stored_message.id;
+    RETURN QUERY SELECT * FROM conversation_messages WHERE id = stored_message.id;
+    RETURN;
   ELSIF FOUND THEN
     PERFORM raise_api_error(
       422, 'IDEMPOTENCY_KEY_INVALID',
@@ -34,7 +36,8 @@ BEGIN
     sender.other_user_id, 'message', 'New message', 'Open Pinekey to read it and reply.',
     '/conversations/' || target_conversation_id, sender.property_id
   );
-  RETURN append_message(target_conversation_id, 'text', message_body, message_client_id);
+  message_id := append_message(target_conversation_id, 'text', message_body, message_client_id);
+  RETURN QUERY SELECT * FROM conversation_messages WHERE id = message_id;
 END
 $$;
 

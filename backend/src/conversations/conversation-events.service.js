@@ -1,6 +1,5 @@
 import { Dependencies, Injectable, Logger } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
-import { DatabaseService } from '../database/database.service';
 import { ChannelListener } from '../realtime/channel-listener';
 import { RealtimeGateway } from '../realtime/realtime.gateway';
 import { MessagesService } from './messages.service';
@@ -10,13 +9,12 @@ import { MessagesService } from './messages.service';
  * may have missed one loses its connection, and catches up when it reconnects.
  */
 @Injectable()
-@Dependencies(ConfigService, DatabaseService, MessagesService, RealtimeGateway)
+@Dependencies(ConfigService, MessagesService, RealtimeGateway)
 export class ConversationEventsService {
   logger = new Logger(ConversationEventsService.name);
   lastDeliveryByUserId = new Map();
 
-  constructor(configService, database, messagesService, realtimeGateway) {
-    this.database = database;
+  constructor(configService, messagesService, realtimeGateway) {
     this.messagesService = messagesService;
     this.realtimeGateway = realtimeGateway;
     this.listener = new ChannelListener({
@@ -51,10 +49,11 @@ export class ConversationEventsService {
   }
 
   async deliverEvent({ eventName, userId, payload }) {
-    const readMessage = () =>
-      this.database.runAsUser(userId, () => this.messagesService.getMessage(payload.messageId));
     try {
-      const data = eventName === 'message:new' ? await readMessage() : payload;
+      const data =
+        eventName === 'message:new'
+          ? await this.messagesService.getMessageForRecipient(payload.messageId, userId)
+          : payload;
       this.realtimeGateway.emitToLocalSockets(userId, eventName, data);
     } catch (error) {
       this.logger.warn(`Cannot deliver eventName=${eventName}: ${error.message}`);

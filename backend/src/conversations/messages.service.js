@@ -28,17 +28,12 @@ export class MessagesService {
     });
   }
 
-  async getMessage(messageId) {
-    const row = await this.messagesRepository.findMessage(messageId);
-    if (!row) {
-      throw new RecordNotFoundException('messageId');
-    }
-    return toMessage(row);
+  async getMessageForRecipient(messageId, recipientId) {
+    return toMessage(await this.messagesRepository.findMessageForRecipient(messageId, recipientId));
   }
 
   async sendMessage(sendMessageDto) {
-    const { id } = await this.messagesRepository.insertMessage(sendMessageDto);
-    return this.getMessage(id);
+    return toMessage(await this.messagesRepository.insertMessage(sendMessageDto));
   }
 
   markRead(markReadDto) {

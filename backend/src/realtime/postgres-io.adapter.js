@@ -1,8 +1,12 @@
 import { Logger } from '@nestjs/common';
+import { ConfigService } from '@nestjs/config';
 import { IoAdapter } from '@nestjs/platform-socket.io';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { JSON_BODY_LIMIT_KB } from '../common/limits';
-import { PrivilegedDatabaseService } from '../database/privileged-database.service';
+import { createPool } from '../database/connection-pool';
+
+// One connection listens and one publishes. In a shared pool, a burst of events delays requests.
+const POOL_SIZE = 2;
 
 const logger = new Logger('PostgresIoAdapter');
 
@@ -24,7 +28,10 @@ export class PostgresIoAdapter extends IoAdapter {
   constructor(app) {
     // One handler at a time for each socket and event, so messages are stored in the order sent.
     super(app, { maxConcurrentMessages: 1 });
-    this.pool = createReleasingPool(app.get(PrivilegedDatabaseService).pool);
+    this.pool = createPool({
+      connectionString: app.get(ConfigService).get('DATABASE_URL'),
+      max: POOL_SIZE,
+    });
   }
 
   createIOServer(port, options) {
@@ -33,7 +40,13 @@ export class PostgresIoAdapter extends IoAdapter {
       transports: ['websocket'],
       serveClient: false,
       maxHttpBufferSize: JSON_BODY_LIMIT_KB * 1024,
-      adapter: createAdapter(this.pool, { errorHandler: (error) => logger.error(error) }),
+      adapter: createAdapter(createReleasingPool(this.pool), {
+        errorHandler: (error) => logger.error(error),
+      }),
     });
+  }
+
+  dispose() {
+    return this.pool.end();
   }
 }
