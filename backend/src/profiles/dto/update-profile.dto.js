@@ -1,5 +1,3 @@
-import { applyDecorators } from '@nestjs/common';
-import { Transform } from 'class-transformer';
 import { PublicRatingDto } from '../../cohosts/dto/cohost-summary.dto';
 import { FeeModel, Service } from '../../common/enums';
 import { FEE_VALUE_RANGE } from '../../common/fee-rules';
@@ -11,18 +9,12 @@ import {
   ObjectField,
   StringField,
 } from '../../common/fields';
+import { OptionalTextField } from '../../common/fields/optional-text-field';
 import { MAX_PORTFOLIO_ITEM_COUNT } from '../../common/limits';
 import { PhotoIdField } from './profile-photo.dto';
 
 const CLEARABLE = { isOptional: true, isNullable: true };
 const OPTIONAL_LIST = { isOptional: true, isArray: true };
-
-/** A blank means null, so that saving an untouched form is not a change for staff to review. */
-const OptionalTextField = (options) =>
-  applyDecorators(
-    StringField({ ...CLEARABLE, ...options }),
-    Transform(({ value }) => (typeof value === 'string' && !value.trim() ? null : value)),
-  );
 
 export class UpdatePortfolioItemDto {
   @PhotoIdField()
