@@ -1,8 +1,7 @@
-import { applyDecorators } from '@nestjs/common';
 import { IntersectionType } from '@nestjs/swagger';
-import { Transform } from 'class-transformer';
 import { defineEnum } from '../../common/define-enum';
 import { BooleanField, EnumField, IntegerField, StringField } from '../../common/fields';
+import { OptionalTextField } from '../../common/fields/optional-text-field';
 
 const MAX_REASON_LENGTH = 500;
 
@@ -15,13 +14,6 @@ export const ReportAction = defineEnum('ReportAction', [
   'suspend_cohost',
 ]);
 
-/** A blank means null. */
-const OptionalReasonField = (description) =>
-  applyDecorators(
-    StringField({ isOptional: true, isNullable: true, maxLength: MAX_REASON_LENGTH, description }),
-    Transform(({ value }) => (typeof value === 'string' && !value.trim() ? null : value)),
-  );
-
 class VersionDto {
   @IntegerField({ minimum: 1, maximum: 2 ** 31 - 1, description: 'The version that staff saw.' })
   version;
@@ -31,7 +23,10 @@ export class DecisionDto extends VersionDto {
   @EnumField(DecisionStatus)
   status;
 
-  @OptionalReasonField('Required for a rejection, and sent to the person.')
+  @OptionalTextField({
+    maxLength: MAX_REASON_LENGTH,
+    description: 'Required for a rejection, and sent to the person.',
+  })
   reason;
 }
 
@@ -61,6 +56,6 @@ export class SuspensionDto {
 }
 
 export class ReinstatementDto {
-  @OptionalReasonField('For the decision log.')
+  @OptionalTextField({ maxLength: MAX_REASON_LENGTH, description: 'For the decision log.' })
   reason;
 }
