@@ -1,0 +1,91 @@
+import {
+  createApprovedCohost,
+  createConversation,
+  createProperty,
+  createPropertyPhoto,
+  createSeekingProperty,
+} from '../factories';
+import {
+  deleteProperty,
+  getCard,
+  getProperty,
+  postPrivateCopy,
+  putStatus,
+} from '../properties/property-requests';
+import { createApiClient } from '../support/api-client';
+
+describe('POST /properties/:id/private-copy', () => {
+  it('creates a private draft with a new id, the details and the hidden list', async () => {
+    const hiddenCohostIds = [(await createApprovedCohost()).id];
+    const property = await createSeekingProperty({ revenue12m: 64_000, hiddenCohostIds });
+
+    const { body: copy } = await postPrivateCopy(property);
+
+    expect(copy.id).not.toBe(property.id);
+    expect(copy).toMatchObject({
+      isPrivate: true,
+      status: 'draft',
+      title: property.title,
+      brief: property.brief,
+      revenue12m: 64_000,
+      hiddenCohostIds,
+    });
+  });
+
+  it('closes the old search and leaves its pitches there', async () => {
+    const { property } = await createConversation();
+
+    const { body: copy } = await postPrivateCopy(property);
+
+    expect(copy.pitchCount).toBe(0);
+    expect((await getProperty(property)).body).toMatchObject({
+      status: 'closed',
+      pitchCount: 1,
+      newPitchCount: 0,
+    });
+  });
+
+  it('copies the photos under new ids, so they outlive the original', async () => {
+    const property = await createSeekingProperty();
+    const photo = await createPropertyPhoto(property);
+
+    const [copiedPhoto] = (await postPrivateCopy(property)).body.photos;
+
+    await deleteProperty(property);
+    expect(copiedPhoto.id).not.toBe(photo.id);
+    expect((await createApiClient().get(copiedPhoto.url)).type).toBe('image/jpeg');
+  });
+
+  it('applies a new brief and new settings to the copy only', async () => {
+    const property = await createSeekingProperty({ brief: 'Ask for Dana.' });
+    const changes = { brief: 'Weekly cleaning.', locationPrecision: 'county' };
+
+    const { body: copy } = await postPrivateCopy(property, changes);
+
+    expect(copy).toMatchObject(changes);
+    expect((await getProperty(property)).body.brief).toBe('Ask for Dana.');
+  });
+
+  it('stays hidden from co-hosts who joined after the original’s cutoff', async () => {
+    const manager = await createApprovedCohost({ listedAt: '2021-01-01' });
+    const property = await createSeekingProperty({ hiddenFromCohostsListedAfter: '2020-01-01' });
+
+    const { body: copy } = await postPrivateCopy(property);
+
+    await putStatus({ ...copy, owner: property.owner }, 'seeking').expect(200);
+    expect((await getCard(copy, manager)).status).toBe(403);
+  });
+
+  it.each([
+    ['published', createSeekingProperty, true],
+    ['never published', createProperty, false],
+  ])(
+    'agrees with canCreatePrivateCopy for a %s property',
+    async (description, createSource, isAllowed) => {
+      const property = await createSource();
+
+      expect((await getProperty(property)).body.canCreatePrivateCopy).toBe(isAllowed);
+      expect((await postPrivateCopy(property)).ok).toBe(isAllowed);
+    },
+  );
+});
