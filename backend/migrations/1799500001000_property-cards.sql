@@ -71,12 +71,10 @@ GRANT EXECUTE ON FUNCTION
   format_revenue_band, format_occupancy_band, project_property_card, is_town_match
   TO pinekey_app;
 
--- The one visibility predicate. Browse, counts, leads and conversations derive from this view.
-CREATE VIEW property_cards WITH (security_barrier) AS
-SELECT card.*
+-- Internal: the one visibility predicate. Browse, counts, leads and conversations derive from it.
+CREATE VIEW visible_properties AS
+SELECT property
 FROM properties AS property
-LEFT JOIN users AS owner ON owner.id = property.owner_id
-CROSS JOIN LATERAL project_property_card(property, owner.display_name) AS card
 WHERE (SELECT current_approved_cohost_id()) IS NOT NULL
   AND property.deleted_at IS NULL
   AND property.owner_id <> (SELECT current_user_id())
@@ -91,4 +89,10 @@ WHERE (SELECT current_approved_cohost_id()) IS NOT NULL
       WHERE cohost_id = (SELECT current_cohost_id()) AND last_sequence > 0
     )
   );
+
+CREATE VIEW property_cards WITH (security_barrier) AS
+SELECT card.*
+FROM visible_properties
+LEFT JOIN users AS owner ON owner.id = (property).owner_id
+CROSS JOIN LATERAL project_property_card(property, owner.display_name) AS card;
 GRANT SELECT ON property_cards TO pinekey_app;

@@ -10,20 +10,12 @@ export class CardsRepository {
     this.database = database;
   }
 
-  /** A county-only card has no town_id, and appears under every town of its county. */
   listCards({ townId, county, services, cursor, limit }) {
     return this.database.queryRows(
       `SELECT ${CARD_COLUMNS}
        FROM property_cards AS card
-       WHERE card.is_seeking
-         AND ($1::text IS NULL
-              OR card.town_id = $1
-              OR (card.town_id IS NULL AND card.county = (SELECT county FROM towns WHERE id = $1)))
-         AND ($2::text IS NULL OR card.county = $2)
-         AND (cardinality($3::text[]) = 0 OR card.services_needed && $3)
-         AND ($4::timestamptz IS NULL OR (card.published_at, card.property_id) < ($4, $5::uuid))
-       ORDER BY card.published_at DESC, card.property_id DESC
-       LIMIT $6`,
+       WHERE card.property_id = ANY (ARRAY(SELECT list_seeking_card_ids($1, $2, $3, $4, $5, $6)))
+       ORDER BY card.published_at DESC, card.property_id DESC`,
       [townId, county, services, ...decodeCursor(cursor, 2), limit + 1],
     );
   }

@@ -60,6 +60,17 @@ describe('GET /property-cards', () => {
     expect(cardIds).toEqual([property.id]);
   });
 
+  it.each([
+    [{ townId: 'milford', county: 'Pike', services: 'cleaning,pricing' }, 1],
+    [{ townId: 'bushkill' }, 0],
+    [{ county: 'Wayne' }, 0],
+    [{ services: 'pricing' }, 0],
+  ])('applies the filter %j', async (query, expectedCount) => {
+    await createSeekingProperty();
+
+    expect(await listCardIds(await createApprovedCohost(), query)).toHaveLength(expectedCount);
+  });
+
   it('continues after the cursor, newest first', async () => {
     const olderProperty = await createSeekingProperty({ publishedAt: '2027-01-01' });
     await createSeekingProperty({ publishedAt: '2027-01-02' });
