@@ -5,11 +5,7 @@ import {
   createProperty,
   createPropertyPhoto,
 } from '../factories';
-import {
-  deleteProperty,
-  patchPrivacy,
-  putStatus,
-} from '../properties/property-requests';
+import { deleteProperty, patchPrivacy, putStatus } from '../properties/property-requests';
 import { createApiClient } from '../support/api-client';
 import { resetTestDatabase } from '../support/database';
 import { sendUnvalidatedGet } from './unvalidated-request';
