@@ -23,6 +23,14 @@ function disableCaching(request, response, next) {
   next();
 }
 
+// Shutdown waits for open connections, and a proxy would keep reusing a busy one indefinitely.
+const disableKeepAliveOnShutdown = (httpServer) => (request, response, next) => {
+  if (!httpServer.listening) {
+    response.setHeader('Connection', 'close');
+  }
+  next();
+};
+
 /**
  * Builds the server for an entry point, which then calls `listen`.
  *
@@ -45,7 +53,7 @@ export async function createApplication(options) {
   app.useLogger(app.get(Logger));
   app.set('trust proxy', config.TRUST_PROXY);
   app.set('etag', false);
-  app.use(helmet(HELMET_OPTIONS), disableCaching);
+  app.use(helmet(HELMET_OPTIONS), disableCaching, disableKeepAliveOnShutdown(app.getHttpServer()));
   app.enableCors({ origin: config.CORS_ORIGINS, maxAge: CORS_PREFLIGHT_MAX_AGE_SECONDS });
   app.useBodyParser('json', { limit: `${JSON_BODY_LIMIT_KB}kb` });
   app.useWebSocketAdapter(new PostgresIoAdapter(app));

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { request as createRequest } from 'node:http';
+import { Agent, get, request as createRequest } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { createUser } from './factories';
 import { findClosedPort } from './support/closed-port';
@@ -18,34 +18,46 @@ async function startServerProcess() {
   return { url: `http://127.0.0.1:${port}`, termination: execution.catch((error) => error) };
 }
 
-/** Resolves once the server has received the headers and waits for the body. */
-async function startUpdateRequest(server, user) {
+/** Sends SIGTERM between the headers and the body of a request, and returns the response body. */
+async function terminateDuringRequest(server, agent) {
+  const user = await createUser();
+  const socket = await waitUntil(() => connectSocket(user, server).catch(() => null), 50_000);
   const request = createRequest(`${server.url}/me`, {
+    agent,
     method: 'PATCH',
     headers: {
       Authorization: `Bearer ${user.token}`,
-      Connection: 'close',
       'Content-Type': 'application/json',
       Expect: '100-continue',
     },
   });
   await once(request, 'continue');
-  return request;
+
+  serverProcess.kill('SIGTERM');
+  await waitForEvent(socket, 'disconnect');
+  request.end(JSON.stringify({ displayName: 'Dana Reyes' }));
+  const [response] = await once(request, 'response');
+  return json(response);
 }
 
-describe('the production entry point', () => {
-  it('completes an in-flight request after SIGTERM, then exits', async () => {
-    const user = await createUser();
+describe('the production entry point after SIGTERM', () => {
+  it('completes an in-flight request, then exits', async () => {
     const server = await startServerProcess();
-    const socket = await waitUntil(() => connectSocket(user, server).catch(() => null), 50_000);
-    const request = await startUpdateRequest(server, user);
 
-    serverProcess.kill('SIGTERM');
-    await waitForEvent(socket, 'disconnect');
-    request.end(JSON.stringify({ displayName: 'Dana Reyes' }));
+    const body = await terminateDuringRequest(server, new Agent({ keepAlive: false }));
 
-    const [response] = await once(request, 'response');
-    expect(await json(response)).toMatchObject({ displayName: 'Dana Reyes' });
+    expect(body).toMatchObject({ displayName: 'Dana Reyes' });
     expect(await server.termination).toMatchObject({ signal: 'SIGTERM', stderr: '' });
+  });
+
+  it('closes a keep-alive connection that is still in use', async () => {
+    const server = await startServerProcess();
+    const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+    await terminateDuringRequest(server, agent);
+
+    const [response] = await once(get(`${server.url}/towns`, { agent }), 'response');
+
+    expect(await json(response)).toHaveProperty('items');
+    expect(response.headers.connection).toBe('close');
   });
 });
