@@ -1,0 +1,8 @@
+/** @import { TownDirectoryDto, TownDto } from '../generated/api-types' */
+import { apiClient } from './client';
+
+/** @returns {Promise<TownDirectoryDto>} */
+export const listTowns = () => apiClient.get('/towns');
+
+/** @returns {Promise<TownDto>} */
+export const getTown = (townId) => apiClient.get(`/towns/${townId}`);
