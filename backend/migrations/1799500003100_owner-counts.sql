@@ -2,28 +2,29 @@
 -- Locations come from the card, so a county-only property has no town_id. A private property is
 -- its own owner_key, so that a count cannot link it to its owner's other properties.
 CREATE VIEW counted_searches AS
-SELECT town_id, county, CASE WHEN is_private THEN property_id ELSE owner_id END AS owner_key
-FROM (
-  -- An approved co-host counts exactly the cards that Browse lists.
-  SELECT card.property_id, card.is_private, card.town_id, card.county, property.owner_id
-  FROM property_cards AS card
-  JOIN properties AS property ON property.id = card.property_id
-  WHERE (SELECT current_approved_cohost_id()) IS NOT NULL AND card.is_seeking
+SELECT
+  card.town_id, card.county,
+  CASE WHEN card.is_private THEN card.property_id ELSE (property).owner_id END AS owner_key
+-- An approved co-host counts exactly the cards that Browse lists.
+FROM visible_properties
+CROSS JOIN LATERAL project_property_card(property, NULL) AS card
+WHERE card.is_seeking
 
-  UNION ALL
+UNION ALL
 
-  -- Everyone else counts only what is hidden from nobody, so a hidden co-host learns nothing by
-  -- signing out. "Hidden from later co-hosts" applies before any such co-host exists.
-  SELECT card.property_id, card.is_private, card.town_id, card.county, property.owner_id
-  FROM properties AS property
-  CROSS JOIN LATERAL project_property_card(property, NULL) AS card
-  WHERE (SELECT current_approved_cohost_id()) IS NULL
-    AND card.is_seeking
-    AND property.deleted_at IS NULL
-    AND property.hidden_from_cohosts_listed_after IS NULL
-    AND NOT EXISTS (SELECT FROM property_hidden_cohosts WHERE property_id = property.id)
-    AND NOT EXISTS (SELECT FROM blocks WHERE blocker_role = 'owner' AND owner_id = property.owner_id)
-) AS search;
+SELECT
+  card.town_id, card.county,
+  CASE WHEN card.is_private THEN card.property_id ELSE property.owner_id END
+-- Everyone else counts only what is hidden from nobody, so a hidden co-host learns nothing by
+-- signing out. "Hidden from later co-hosts" applies before any such co-host exists.
+FROM properties AS property
+CROSS JOIN LATERAL project_property_card(property, NULL) AS card
+WHERE (SELECT current_approved_cohost_id()) IS NULL
+  AND card.is_seeking
+  AND property.deleted_at IS NULL
+  AND property.hidden_from_cohosts_listed_after IS NULL
+  AND NOT EXISTS (SELECT FROM property_hidden_cohosts WHERE property_id = property.id)
+  AND NOT EXISTS (SELECT FROM blocks WHERE blocker_role = 'owner' AND owner_id = property.owner_id);
 
 -- The expression equals the card's town_id. The included columns make every count index-only.
 CREATE INDEX seeking_properties_by_disclosed_town
