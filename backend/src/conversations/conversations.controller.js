@@ -9,7 +9,7 @@ import {
   CreateConversationDto,
 } from './dto/conversation.dto';
 import { ContactSharingDto, DisclosuresDto } from './dto/disclosures.dto';
-import { MessagePageDto } from './dto/message.dto';
+import { MessagePageDto, MessageQueryDto } from './dto/message.dto';
 import { SOCKET_EVENT_DTOS } from './dto/socket-event.dto';
 import { MessagesService } from './messages.service';
 
@@ -45,9 +45,9 @@ export class ConversationsController {
 
   @Get(':id/messages')
   @ApiOkResponse({ type: MessagePageDto, description: 'Newest first.' })
-  @Bind(UuidParam('id'), TypedQuery(PageQueryDto))
-  listMessages(conversationId, pageQueryDto) {
-    return this.messagesService.listMessages(conversationId, pageQueryDto);
+  @Bind(UuidParam('id'), TypedQuery(MessageQueryDto))
+  listMessages(conversationId, messageQueryDto) {
+    return this.messagesService.listMessages(conversationId, messageQueryDto);
   }
 
   @Get(':id/disclosures')

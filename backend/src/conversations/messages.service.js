@@ -11,14 +11,14 @@ export class MessagesService {
     this.messagesRepository = messagesRepository;
   }
 
-  async listMessages(conversationId, pageQueryDto) {
+  async listMessages(conversationId, { maxSequence, ...pageQueryDto }) {
     const lastSequence = await this.messagesRepository.findLastSequence(conversationId);
     if (lastSequence === undefined) {
       throw new RecordNotFoundException('conversationId');
     }
     const rows = await this.messagesRepository.listMessages(
       conversationId,
-      lastSequence,
+      Math.min(lastSequence, maxSequence ?? Infinity),
       pageQueryDto,
     );
     return buildPage(rows, {

@@ -25,6 +25,17 @@ describe('GET /conversations/:id/messages', () => {
     expect(lastPage.nextCursor).toBeNull();
   });
 
+  it.each([
+    [2, [2, 1]],
+    [1_000, [4, 3]],
+  ])('starts a page at maxSequence=%i', async (maxSequence, expectedSequences) => {
+    const conversation = await createConversation();
+    await Promise.all([1, 2, 3].map(() => createMessage(conversation)));
+    const path = `/conversations/${conversation.id}/messages?limit=2&maxSequence=${maxSequence}`;
+
+    expect(listSequences(await getBody(conversation.owner, path))).toEqual(expectedSequences);
+  });
+
   it('refuses a malformed cursor', async () => {
     const { id, owner } = await createConversation();
 

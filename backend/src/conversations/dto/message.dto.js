@@ -5,10 +5,11 @@ import {
   EnumField,
   IntegerField,
   ObjectField,
+  QueryIntegerField,
   StringField,
   UuidField,
 } from '../../common/fields';
-import { PageType } from '../../common/pagination';
+import { PageQueryDto, PageType } from '../../common/pagination';
 import { PitchDto } from '../../pitches/dto/pitch.dto';
 
 export const MessageKind = defineEnum('MessageKind', ['text', 'pitch', 'quote_request']);
@@ -53,6 +54,11 @@ export class MessageDto extends MessagePreviewDto {
 
   @ObjectField(MessageQuoteRequestDto, { isNullable: true })
   quoteRequest;
+}
+
+export class MessageQueryDto extends PageQueryDto {
+  @QueryIntegerField({ minimum: 1, description: 'Starts the first page at this sequence.' })
+  maxSequence;
 }
 
 export class MessagePageDto extends PageType(MessageDto) {}
