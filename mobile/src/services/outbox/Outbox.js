@@ -27,8 +27,9 @@ const isOnline = () => selectIsOnline(useConnectionStore.getState());
 /** One account's queue of writes. It sends one item at a time, in order, and drops none. */
 export class Outbox {
   submitterByItemId = new Map();
-  failureCount = 0;
+  errorsByItemId = new Map();
   isSending = false;
+  isFlushPending = false;
   isStopped = false;
 
   constructor(store, operations) {
@@ -66,8 +67,8 @@ export class Outbox {
 
   /** Sends a refused item again, from its position in the queue, with optional corrections. */
   retry(itemId, variableChanges) {
-    const { variables } = this.items.find((item) => item.id === itemId);
-    this.updateItem(itemId, { error: null, variables: { ...variables, ...variableChanges } });
+    const variables = { ...this.findItem(itemId)?.variables, ...variableChanges };
+    this.updateItem(itemId, { error: null, variables });
     this.flush();
   }
 
@@ -78,7 +79,8 @@ export class Outbox {
   }
 
   async removeItem(itemId) {
-    const fileName = this.items.find((item) => item.id === itemId)?.variables.fileName;
+    const fileName = this.findItem(itemId)?.variables.fileName;
+    this.errorsByItemId.delete(itemId);
     await this.store.setState({ items: this.items.filter((item) => item.id !== itemId) });
     if (fileName) {
       await deleteQueuedFile(fileName);
@@ -97,6 +99,7 @@ export class Outbox {
   /** Sends every item that can be sent now, without waiting for a backoff delay. */
   async flush() {
     if (this.isSending) {
+      this.isFlushPending = true;
       return;
     }
     clearTimeout(this.retryTimer);
@@ -116,6 +119,7 @@ export class Outbox {
   /** Returns false when the item stays queued. After `stop`, an outcome changes nothing. */
   async sendItem(item) {
     const { send, onSent = refreshQueries } = this.operations[item.type];
+    this.isFlushPending = false;
     let result;
     try {
       result = await send(item.variables, buildRequestConfig(item), item.id);
@@ -125,21 +129,32 @@ export class Outbox {
     if (this.isStopped) {
       return false;
     }
-    this.failureCount = 0;
-    // The cache is updated first, so the pending change never disappears from the screen.
-    await onSent(result, item.variables);
+    try {
+      // The cache is updated first, so the pending change never disappears from the screen.
+      await onSent(result, item.variables);
+    } catch (error) {
+      // The server has the write, so the item must not block the queue.
+      console.error(`onSent failed for type=${item.type}`, error);
+    }
+    // The account's next session has its own store under the same storage key.
+    if (this.isStopped) {
+      return false;
+    }
     await this.removeItem(item.id);
     this.takeSubmitter(item.id)?.resolve({ isSent: true, result });
     return true;
   }
 
   async handleFailure(item, error) {
-    this.failureCount += 1;
-    if (shouldRetry(error, this.failureCount)) {
-      this.retryTimer = setTimeout(() => this.flush(), computeRetryDelay(this.failureCount));
+    const errors = [...(this.errorsByItemId.get(item.id) ?? []), error];
+    if (shouldRetry(errors)) {
+      this.errorsByItemId.set(item.id, errors);
+      // A flush during the attempt can mean that the connection has just returned.
+      const delayMs = this.isFlushPending ? 0 : computeRetryDelay(errors.length);
+      this.retryTimer = setTimeout(() => this.flush(), delayMs);
       return false;
     }
-    this.failureCount = 0;
+    this.errorsByItemId.delete(item.id);
     const submitter = this.takeSubmitter(item.id);
     if (submitter) {
       await this.removeItem(item.id);
@@ -165,6 +180,10 @@ export class Outbox {
     };
     this.store.setState({ items: [...this.items, item] });
     return item;
+  }
+
+  findItem(itemId) {
+    return this.items.find((item) => item.id === itemId);
   }
 
   updateItem(itemId, changes) {

@@ -7,11 +7,15 @@ const MAX_ITEM_FAILURE_COUNT = 4;
 // These can be particular to one item, which must not hold back the others forever.
 const ITEM_ERROR_CODES = [ErrorCode.INTERNAL_ERROR, ErrorCode.STORAGE_UNAVAILABLE];
 
-export function shouldRetry(error, failureCount) {
+const isItemError = (error) => ITEM_ERROR_CODES.includes(error.code);
+
+/** @param {Error[]} errors The consecutive failures of one item, oldest first. */
+export function shouldRetry(errors) {
+  const error = errors.at(-1);
   if (!(error instanceof ApiError) || error.isRefusal) {
     return false;
   }
-  return !ITEM_ERROR_CODES.includes(error.code) || failureCount < MAX_ITEM_FAILURE_COUNT;
+  return errors.filter(isItemError).length < MAX_ITEM_FAILURE_COUNT;
 }
 
 /** Exponential backoff, with jitter so that devices do not retry together. */
