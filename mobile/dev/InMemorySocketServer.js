@@ -21,8 +21,13 @@ class InMemorySocket {
   }
 
   connect() {
-    this.active = true;
-    this.setIsConnected(this.server.isReachable);
+    const { isReachable, connectionRefusal } = this.server;
+    this.active = !connectionRefusal;
+    if (connectionRefusal) {
+      this.notifyListeners('connect_error', { data: connectionRefusal });
+    } else {
+      this.setIsConnected(isReachable);
+    }
     return this;
   }
 
@@ -39,10 +44,12 @@ class InMemorySocket {
   setIsConnected(isConnected) {
     if (this.connected !== isConnected) {
       this.connected = isConnected;
-      this.listenersByEvent
-        .get(isConnected ? 'connect' : 'disconnect')
-        ?.forEach((listener) => listener());
+      this.notifyListeners(isConnected ? 'connect' : 'disconnect');
     }
+  }
+
+  notifyListeners(eventName, payload) {
+    this.listenersByEvent.get(eventName)?.forEach((listener) => listener(payload));
   }
 }
 
@@ -54,6 +61,9 @@ export class InMemorySocketServer {
   senderRole = 'owner';
   /** When set, this ErrorDto is the ack of each message. */
   refusal = null;
+  /** When set, this ErrorDto refuses each handshake. */
+  connectionRefusal = null;
+  isDroppingAcks = false;
 
   createSocket = () => {
     this.socket = new InMemorySocket(this);
@@ -77,7 +87,9 @@ export class InMemorySocketServer {
       const outcome = this.refusal
         ? { error: this.refusal }
         : { message: this.storeMessage(payload) };
-      this.emitToClient('message:ack', { clientId: payload.clientId, ...outcome });
+      if (!this.isDroppingAcks) {
+        this.emitToClient('message:ack', { clientId: payload.clientId, ...outcome });
+      }
     }
   }
 

@@ -1,11 +1,11 @@
 // The signed-in account's socket. Listeners stay registered across connections.
 import { ErrorCode } from '../generated/api-enums';
-
-const REFUSED_CONNECTION_DELAY_MS = 3_000;
+import { computeRetryDelay } from './outbox/retryPolicy';
 
 const subscriptions = new Set();
 let socket = null;
 let reconnectionTimer;
+let refusalCount = 0;
 
 function notifyListeners(eventName, payload) {
   for (const subscription of [...subscriptions]) {
@@ -19,18 +19,24 @@ function notifyListeners(eventName, payload) {
 // refuses a connection.
 function reconnectIfClosedByServer() {
   if (socket && !socket.active) {
-    clearTimeout(reconnectionTimer);
-    reconnectionTimer = setTimeout(reconnectSocket, REFUSED_CONNECTION_DELAY_MS * Math.random());
+    refusalCount += 1;
+    reconnectionTimer = setTimeout(reconnectSocket, computeRetryDelay(refusalCount));
   }
 }
 
 export function openSocket(newSocket, { onRejectedToken }) {
   socket = newSocket;
+  refusalCount = 0;
   socket.onAny(notifyListeners);
-  socket.on('connect', () => notifyListeners('connect'));
-  socket.on('disconnect', () => {
+  socket.on('connect', () => {
+    refusalCount = 0;
+    notifyListeners('connect');
+  });
+  socket.on('disconnect', (reason) => {
     notifyListeners('disconnect');
-    reconnectIfClosedByServer();
+    if (reason === 'io server disconnect') {
+      reconnectIfClosedByServer();
+    }
   });
   socket.on('connect_error', (error) =>
     error.data?.code === ErrorCode.SESSION_REQUIRED
@@ -47,10 +53,16 @@ export function closeSocket() {
   closingSocket?.disconnect();
 }
 
+/** Replaces a connection that may be half-open, which the heartbeat takes 45 seconds to detect. */
+export function restartSocket() {
+  clearTimeout(reconnectionTimer);
+  socket?.disconnect().connect();
+}
+
 /** Connects now instead of waiting for the backoff delay. */
 export function reconnectSocket() {
-  if (socket && !socket.connected) {
-    socket.disconnect().connect();
+  if (!socket?.connected) {
+    restartSocket();
   }
 }
 
