@@ -1,6 +1,7 @@
 import { RouteName } from '../../constants/routeNames';
 import { AccountScreen } from '../../screens/AccountScreen';
 import { OutboxScreen } from '../../screens/OutboxScreen';
+import { ReportScreen } from '../../screens/ReportScreen';
 import { HomeRedirect } from '../HomeRedirect';
 
 export const ACCOUNT_ROUTES = [
@@ -25,5 +26,12 @@ export const ACCOUNT_ROUTES = [
     path: 'account/outbox',
     title: 'Waiting to send',
     component: OutboxScreen,
+  },
+  {
+    name: RouteName.REPORT,
+    path: 'report/:targetType/:targetId',
+    title: 'Report',
+    component: ReportScreen,
+    isModal: true,
   },
 ];

@@ -1,0 +1,9 @@
+/** @import { CreateReportDto, ReportDto } from '../generated/api-types' */
+import { apiClient } from './client';
+
+/**
+ * @param {CreateReportDto} report
+ * @returns {Promise<ReportDto>}
+ */
+export const createReport = (report, requestConfig) =>
+  apiClient.post('/reports', report, requestConfig);
