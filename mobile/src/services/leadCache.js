@@ -9,6 +9,31 @@ import { queryClient, refreshQueries } from './queryClient';
 export const buildLeadKey = (propertyId) => [...queryKeys.card, propertyId, 'lead'];
 
 /**
+ * Query options that start a detail query from the newest copy of its record in cached lists.
+ * Unlike placeholder data, initial data outlasts a failed request, so the screen works offline.
+ *
+ * @param {{ queryKey: any[], toData?: (item: object) => object | undefined }[]} sources
+ */
+export function buildInitialDataOptions(propertyId, sources) {
+  const findNewestCopy = () =>
+    sources
+      .flatMap(({ queryKey, toData = (item) => item }) =>
+        queryClient.getQueriesData({ queryKey }).flatMap(([listKey, list = []]) => {
+          const items = list.pages?.flatMap((page) => page.items) ?? list;
+          const item = items.find((other) => other.propertyId === propertyId);
+          const updatedAt = queryClient.getQueryState(listKey).dataUpdatedAt;
+          return item ? [{ data: toData(item), updatedAt }] : [];
+        }),
+      )
+      .sort((first, second) => second.updatedAt - first.updatedAt)[0];
+
+  return {
+    initialData: () => findNewestCopy()?.data,
+    initialDataUpdatedAt: () => findNewestCopy()?.updatedAt,
+  };
+}
+
+/**
  * Writes a sent update into every cached copy of its lead. The refetch is not awaited: the update
  * would still be queued when the new stage counts arrive, and would be counted twice.
  *
