@@ -27,13 +27,19 @@ export class LeadsRepository {
   }
 
   /**
-   * Orders by fit, then newest search; leads without a card come last. The counts share the
-   * statement so that the cards are scored once, and an empty page is one row without a lead.
+   * Orders by fit, then newest search. Won and lost leads follow the others, and leads without a
+   * card come last. The counts share the statement so that the cards are scored once, and an empty
+   * page is one row without a lead.
    */
   async listLeads({ stage, canPitch, cursor, limit }) {
     const rows = await this.database.queryRows(
       `WITH all_leads AS (
-         SELECT *, coalesce(fit_score, -1) AS sort_score, coalesce(published_at, 'epoch') AS sort_time
+         SELECT *,
+                CASE WHEN NOT has_card THEN -1
+                     WHEN stage IN ('won', 'lost') THEN fit_score
+                     ELSE fit_score + 101
+                END AS sort_score,
+                coalesce(published_at, 'epoch') AS sort_time
          FROM own_leads
        ), counts AS (
          SELECT count(*) AS all,

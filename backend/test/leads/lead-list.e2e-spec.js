@@ -8,7 +8,7 @@ import {
 import { createParties } from '../pitches/pitch-requests';
 import { createApiClient } from '../support/api-client';
 import { updateRow } from '../support/database';
-import { findLead, listLeads, listPropertyIds } from './lead-requests';
+import { findLead, listLeads, listPropertyIds, updateLead } from './lead-requests';
 
 async function createNewAndPitchedLeads() {
   const { cohost, property: pitchedProperty } = await createConversation();
@@ -53,6 +53,17 @@ describe('GET /leads', () => {
     expect(listPropertyIds(firstPage)).toEqual([newerMatch.id]);
     expect(listPropertyIds(secondPage)).toEqual([olderMatch.id, weakerMatch.id]);
     expect(secondPage).toMatchObject({ nextCursor: null, stageCounts: null });
+  });
+
+  it.each(['won', 'lost'])('pages a %s lead after an active one with less fit', async (stage) => {
+    const { cohost, property } = await createParties();
+    const weakerMatch = await createSeekingProperty({ townId: 'bushkill' });
+    await updateLead({ cohost, property }, { stage }).expect(200);
+
+    const firstPage = await listLeads(cohost, { limit: 1 });
+    const secondPage = await listLeads(cohost, { cursor: firstPage.nextCursor });
+
+    expect([firstPage, secondPage].flatMap(listPropertyIds)).toEqual([weakerMatch.id, property.id]);
   });
 
   it('filters by stage', async () => {
