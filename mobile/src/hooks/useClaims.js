@@ -1,0 +1,44 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { listOwnClaims, searchUnclaimedProperties } from '../api/claims';
+import { queryKeys } from '../constants/queryKeys';
+import { ModerationStatus } from '../generated/api-enums';
+import { MEMORY_ONLY } from '../services/queryClient';
+import { useDraft } from './useDraft';
+import { useOutboxItems } from './useOutbox';
+import { usePagedQuery } from './useScreenQuery';
+
+const toQueuedClaim = (outboxItem) => ({
+  ...outboxItem.variables,
+  id: outboxItem.id,
+  status: ModerationStatus.PENDING,
+  outboxItem,
+});
+
+const isLatestForProperty = (claim, index, claims) =>
+  claims.findIndex((other) => other.propertyId === claim.propertyId) === index;
+
+/**
+ * The user's latest claim on each property, newest first, without those dismissed on this device.
+ * An unsent claim has `outboxItem`.
+ */
+export function useOwnClaims() {
+  const query = usePagedQuery({
+    queryKey: queryKeys.claims,
+    fetchPage: (cursor) => listOwnClaims({ cursor }),
+  });
+  const outboxItems = useOutboxItems((item) => item.type === 'createClaim');
+  const [dismissedIds = [], setDismissedIds] = useDraft('dismissedClaimIds');
+  const items = [...outboxItems.map(toQueuedClaim).reverse(), ...query.items]
+    .filter(isLatestForProperty)
+    .filter((claim) => !dismissedIds.includes(claim.id));
+
+  return { ...query, items, dismissClaim: (claim) => setDismissedIds([...dismissedIds, claim.id]) };
+}
+
+export const useUnclaimedProperties = (address) =>
+  usePagedQuery({
+    queryKey: [...queryKeys.unclaimedProperties, address],
+    fetchPage: (cursor) => searchUnclaimedProperties({ address, cursor }),
+    placeholderData: keepPreviousData,
+    ...MEMORY_ONLY,
+  });
