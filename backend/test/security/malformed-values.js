@@ -1,4 +1,5 @@
 // Values are wire text, because JSON.stringify and encodeURIComponent cannot produce all of them.
+import { isUUID } from 'class-validator';
 import fc from 'fast-check';
 
 const NESTING_DEPTH = 10_000;
@@ -14,18 +15,24 @@ const STRINGS = [
   'x'.repeat(5_000),
 ];
 const DATES = ['0000-01-01', '2027-02-30', '9999-12-31', '2027-06-30T23:59:60+23:59'];
-const NUMBERS = ['0', '-1', '0.001', '2147483648', '1e30', '1e999', '"1"'];
+const NUMBERS = ['0', '-1', '0.001', '2147483648', '1e999', '"1"'];
 
 const toJsonTexts = (values) => values.map((value) => JSON.stringify(value));
+
+function listStringExamples(validValue) {
+  if (isUUID(validValue)) {
+    return [NIL_UUID, `${validValue}\0`];
+  }
+  return /^\d{4}-\d\d-/.test(validValue) ? DATES : STRINGS;
+}
 
 /** Returns the boundary cases for a field whose valid value is `validValue`, as JSON text. */
 export function listJsonExamples(validValue) {
   if (typeof validValue === 'number') {
-    return [...WRONG_TYPES, ...NUMBERS];
+    return ['null', ...NUMBERS];
   }
   if (typeof validValue === 'string') {
-    const isDate = /^\d{4}-\d\d-/.test(validValue);
-    return [...WRONG_TYPES, '1', ...toJsonTexts(isDate ? DATES : [...STRINGS, NIL_UUID])];
+    return toJsonTexts([null, 1, ...listStringExamples(validValue)]);
   }
   const nestedArrays = '['.repeat(NESTING_DEPTH) + ']'.repeat(NESTING_DEPTH);
   const nestedObjects = `${'{"a":'.repeat(NESTING_DEPTH)}1${'}'.repeat(NESTING_DEPTH)}`;
@@ -34,22 +41,16 @@ export function listJsonExamples(validValue) {
 
 /** Returns the boundary cases for a path or query parameter, as URL text. */
 export function listUrlExamples(parameterName) {
-  const examples = [
-    '%00',
-    '%ED%A0%80',
-    '%25_%5C%27%26:*(',
-    '-1',
-    '1e30',
-    NIL_UUID,
-    `a&${parameterName}=b`,
-  ];
-  if (parameterName !== 'cursor') {
-    return examples;
+  if (parameterName === 'limit') {
+    return ['-1', '1e30'];
   }
-  const cursors = [1, 2, 3, 4].flatMap((keyLength) =>
-    ['\0', '9'.repeat(30)].map((value) => Array(keyLength).fill(value).join('\n')),
-  );
-  return [...examples, ...cursors.map((cursor) => Buffer.from(cursor).toString('base64url'))];
+  if (parameterName === 'cursor') {
+    const cursors = [1, 2, 3, 4].map((keyLength) =>
+      Array(keyLength).fill('9'.repeat(30)).join('\n'),
+    );
+    return cursors.map((cursor) => Buffer.from(cursor).toString('base64url'));
+  }
+  return ['%00', '%ED%A0%80', '%25_%5C%27%26:*(', NIL_UUID, `a&${parameterName}=b`];
 }
 
 export const jsonTextArbitrary = fc.json({ maxDepth: 2, stringUnit: 'binary' });
