@@ -2,16 +2,10 @@ import { parseEnvironment } from '../src/config/environment';
 import { verifyDatabase } from '../src/database/verify-database';
 import { createUser } from './factories';
 import { createApiClient } from './support/api-client';
+import { findClosedPort } from './support/closed-port';
 import { TEST_DATABASE_URL } from './support/database';
-import { startSmtpServer } from './support/smtp-server';
 import { buildTestEnvironment, testContext } from './support/test-server';
 import { waitUntil } from './support/wait-until';
-
-async function findClosedPort() {
-  const server = await startSmtpServer();
-  await server.close();
-  return server.port;
-}
 
 describe('parseEnvironment', () => {
   it.each([

@@ -1,15 +1,19 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { getQueuedFileUri } from '../platform/uploadFiles';
 import { MEMORY_ONLY } from '../services/queryClient';
 
-/** The URI of a photo that is waiting to upload, or undefined until it is known. */
-export function useQueuedFileUri(fileName) {
-  const { data: uri } = useQuery({
-    queryKey: ['queuedFile', fileName],
-    queryFn: () => getQueuedFileUri(fileName),
-    enabled: Boolean(fileName),
-    staleTime: 'static',
-    ...MEMORY_ONLY,
+const selectUris = (queries) => queries.map((query) => query.data);
+
+/** The URIs of photos that are waiting to upload. Each is undefined until it is known. */
+export const useQueuedFileUris = (fileNames) =>
+  useQueries({
+    queries: fileNames.map((fileName) => ({
+      queryKey: ['queuedFile', fileName],
+      queryFn: () => getQueuedFileUri(fileName),
+      staleTime: 'static',
+      ...MEMORY_ONLY,
+    })),
+    combine: selectUris,
   });
-  return uri;
-}
+
+export const useQueuedFileUri = (fileName) => useQueuedFileUris(fileName ? [fileName] : [])[0];

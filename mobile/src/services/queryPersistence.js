@@ -35,8 +35,10 @@ function serializeCache(persistedClient) {
     .map(toStoredQuery)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .filter((query) => {
-      characterCount += JSON.stringify(query).length;
-      return characterCount <= MAX_STORED_CHARACTER_COUNT;
+      const queryLength = JSON.stringify(query).length;
+      const doesFit = characterCount + queryLength <= MAX_STORED_CHARACTER_COUNT;
+      characterCount += doesFit ? queryLength : 0;
+      return doesFit;
     });
   return JSON.stringify({ ...persistedClient, clientState: { queries, mutations: [] } });
 }

@@ -8,7 +8,7 @@ import { Sheet } from './Sheet';
  * A "more" button that opens a sheet of actions. Falsy entries of `actions` are skipped.
  *
  * @param {{ title: string, actions: { label: string, icon: string, description?: string,
- *   isDestructive?: boolean, onPress: Function }[] }} props
+ *   isDestructive?: boolean, isDisabled?: boolean, onPress: Function }[] }} props
  */
 export function MenuButton({ title, actions, ...buttonProps }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -37,6 +37,7 @@ export function MenuButton({ title, actions, ...buttonProps }) {
               icon={action.icon}
               color={action.isDestructive ? 'danger' : 'text'}
               trailing={null}
+              isDisabled={action.isDisabled}
               onPress={() => runAction(action)}
             />
           ))}
