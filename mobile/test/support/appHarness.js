@@ -24,6 +24,8 @@ configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setScheduler(queueMicrotask);
 
 beforeEach(async () => {
+  // The app runs on real timers, which update it between a test's actions, as on a device.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   api = new FakeApi();
   socketServer = new InMemorySocketServer();
   apiClient.defaults.adapter = api.adapter;
