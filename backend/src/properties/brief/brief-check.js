@@ -29,8 +29,8 @@ const listFormat = new Intl.ListFormat('en-US');
 /** Drops a text that occurs only inside longer ones, such as "Dana" in "Dana Whitfield". */
 function removeNestedTexts(brief, texts) {
   let unmarkedBrief = brief;
-  return texts
-    .toSorted((first, second) => second.length - first.length)
+  return [...new Set(texts)]
+    .sort((first, second) => second.length - first.length)
     .filter((text) => {
       const isUnmarked = unmarkedBrief.includes(text);
       unmarkedBrief = unmarkedBrief.replaceAll(text, ' ');

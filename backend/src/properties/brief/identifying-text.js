@@ -2,14 +2,17 @@
 import { parseLocation } from 'parse-address';
 import { County } from '../../common/enums';
 import region from '../../generated/region.json';
-import { findPhrase, splitWords } from './phrase-search';
-import { AMBIGUOUS_WORDS, NAME_AFFIXES, RENTAL_WORDS } from './vocabulary';
+import { findPhrases, splitWords } from './phrase-search';
+import { NAME_AFFIXES, NAME_WORDS, RENTAL_WORDS, TOWN_WORDS } from './vocabulary';
 
 // Listing titles append amenities to the name: "Hemlock Lodge | Hot tub".
 const TITLE_SEPARATOR_PATTERN = /[|:,!(•*~–—]|\s-|-\s|\sw\/|\swith\s/i;
 
 // The parser expects the house number first, unlike "Hemlock Farms, 118 Sawkill Rd".
 const COMMUNITY_PREFIX_PATTERN = /^\D+(?=\d+\w? \p{L})/u;
+
+// Only such a full name also occurs in prose: "Will Cook" in "guests will cook".
+const MODAL_VERB_PATTERN = /^(will|may)\s/i;
 
 const COMPOUND_LOCATION_PATTERN = new RegExp(
   [
@@ -20,20 +23,21 @@ const COMPOUND_LOCATION_PATTERN = new RegExp(
 );
 
 export function findOwnerName(brief, ownerName) {
-  const nameParts = splitWords(ownerName).filter(
-    ({ key }) => key.length > 1 && !NAME_AFFIXES.has(key),
-  );
+  const nameParts = splitWords(ownerName)
+    .filter(({ key }) => key.length > 1 && !NAME_AFFIXES.has(key))
+    .map((word) => word.text);
+  const fullNames = nameParts.length > 1 ? [ownerName] : [];
   // An owner named Jim or Wayne can write "Jim Thorpe" or "Wayne County".
   const briefWithoutLocations = brief.replace(COMPOUND_LOCATION_PATTERN, 'location');
   return [
-    ...(nameParts.length > 1 ? findPhrase(brief, ownerName, AMBIGUOUS_WORDS) : []),
-    ...nameParts.flatMap((part) => findPhrase(briefWithoutLocations, part.text, AMBIGUOUS_WORDS)),
+    ...findPhrases(brief, fullNames, MODAL_VERB_PATTERN.test(ownerName) ? NAME_WORDS : new Set()),
+    ...findPhrases(briefWithoutLocations, nameParts, NAME_WORDS),
   ];
 }
 
 export function findTitle(brief, title) {
   const [name] = title.replace(/^the\s+/i, '').split(TITLE_SEPARATOR_PATTERN);
-  return [title, name].flatMap((phrase) => findPhrase(brief, phrase, RENTAL_WORDS));
+  return findPhrases(brief, [title, name], RENTAL_WORDS);
 }
 
 /** A street's name counts with its number or its type. Alone it can be any word: "Lake", "Main". */
@@ -48,9 +52,10 @@ export function findStreetAddress(brief, addressLine) {
     [number, street],
     [street, type],
   ];
-  return phrases
-    .filter((parts) => parts.every(Boolean))
-    .flatMap((parts) => findPhrase(brief, parts.join(' ')));
+  return findPhrases(
+    brief,
+    phrases.filter((parts) => parts.every(Boolean)).map((parts) => parts.join(' ')),
+  );
 }
 
-export const findTownName = (brief, townName) => findPhrase(brief, townName, AMBIGUOUS_WORDS);
+export const findTownName = (brief, townName) => findPhrases(brief, [townName], TOWN_WORDS);

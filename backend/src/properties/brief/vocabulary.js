@@ -20,8 +20,11 @@ export const NAME_AFFIXES = createWordSet(`
   and co de dr family homes inc jr la llc mr mrs ms of pocono poconos properties rentals sr st the
 `);
 
-/** Personal names and parts of town names that are also ordinary English words. */
-export const AMBIGUOUS_WORDS = new Set([
+/** The words of town names that also occur in prose, as in "a Pocono lake house". */
+export const TOWN_WORDS = createWordSet('effort lake pocono starlight sterling');
+
+/** Personal names that are also ordinary English words. */
+export const NAME_WORDS = new Set([
   ...CAPITALIZED_WORDS,
   ...RENTAL_WORDS,
   ...createWordSet(`
@@ -29,7 +32,7 @@ export const AMBIGUOUS_WORDS = new Set([
     bill bird black blue bob bond book booth branch bridge bridges bright brook brooks brown buck
     bud burns bush butler call camp carpenter carry case cash chance chase chip chuck church clay
     clean cliff close cook cross crystal dale dawn day days dear do don drew driver early east
-    effort fair faith fall falls fast fee fern field fields fine fish fisher flood flowers ford
+    fair faith fall falls fast fee fern field fields fine fish fisher flood flowers ford
     forest foster fox frank free french friend frost gardener gates glass glen gold golden good
     grace grant gray green grey grill grove guy hall hand hardy harmony haven he head high hill
     hills holiday holly hood hope hunt hunter ivy jack joy just key keys king lamb land lane law
@@ -37,7 +40,7 @@ export const AMBIGUOUS_WORDS = new Set([
     miles mills min moon more moss nice nick noble north or page park parks pat patience penny pike
     pine pines pleasant plumber pond porter post power powers price quick rain ray read ready reed
     rice rich ridge rivers rob rock rocky rod rose rush rusty sandy screen sharp short sky smart
-    snow so son south spring springs star starlight sterling still stone storm street strong sue
+    snow so son south spring springs star sterling still stone storm street strong sue
     summers summit sun sunny sweet swift tan to top town trail van wade walker wall walls ward
     waters way weeks well wells west white will wills winters wise wolf wood worth yard you young
   `),
