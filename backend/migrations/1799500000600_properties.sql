@@ -68,6 +68,8 @@ CREATE POLICY select_revealed ON properties FOR SELECT
   USING (revealed_to_cohost_id = (SELECT current_approved_cohost_id()));
 CREATE POLICY select_as_staff ON properties FOR SELECT
   USING ((SELECT is_current_user_staff()) AND deleted_at IS NULL);
+CREATE POLICY update_as_staff ON properties FOR UPDATE
+  USING ((SELECT is_current_user_staff()) AND deleted_at IS NULL);
 
 -- Every column of the current user's properties.
 CREATE VIEW own_properties WITH (security_barrier) AS

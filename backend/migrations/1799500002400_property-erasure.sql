@@ -16,6 +16,8 @@ LANGUAGE sql AS $$
   SELECT erase_idempotent_responses(owner_id, id)
   FROM properties WHERE id = erase_property.property_id;
 
+  SELECT erase_idempotent_responses(id, erase_property.property_id) FROM users WHERE is_staff;
+
   DELETE FROM notifications WHERE notifications.property_id = erase_property.property_id;
 
   DELETE FROM property_hidden_cohosts AS hidden
@@ -25,7 +27,22 @@ LANGUAGE sql AS $$
 $$;
 
 CREATE FUNCTION delete_property(target_property_id uuid) RETURNS SETOF uuid
-LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-  SELECT erase_property(id) FROM lock_property_as_owner(target_property_id)
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  property properties;
+BEGIN
+  SELECT * INTO property FROM properties
+  WHERE id = target_property_id
+    AND deleted_at IS NULL
+    AND (owner_id = current_user_id() OR is_current_user_staff())
+  FOR NO KEY UPDATE;
+  IF NOT FOUND THEN
+    PERFORM raise_property_access_denied();
+  END IF;
+  IF property.owner_id IS NULL THEN
+    PERFORM reject_rival_claims(property);
+  END IF;
+  RETURN QUERY SELECT erase_property(target_property_id);
+END
 $$;
 GRANT EXECUTE ON FUNCTION delete_property TO pinekey_app;

@@ -61,8 +61,8 @@ export class PropertiesRepository {
     return this.database.queryRow(`${SELECT_PROPERTIES} WHERE property.id = $1`, [propertyId]);
   }
 
-  /** A row lock requires the UPDATE policy, so this returns true only for the owner. */
-  async lockOwnProperty(propertyId) {
+  /** A row lock requires the UPDATE policy, so this returns true only for the owner and staff. */
+  async lockProperty(propertyId) {
     const row = await this.database.queryRow(
       'SELECT id FROM properties WHERE id = $1 FOR NO KEY UPDATE',
       [propertyId],

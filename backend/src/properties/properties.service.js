@@ -48,12 +48,20 @@ export class PropertiesService {
     return this.propertyMapper.toProperty(row, user.id);
   }
 
-  /** Serializes the owner's writes to one property, and returns its row. */
-  async lockOwnProperty(propertyId) {
-    if (!(await this.propertiesRepository.lockOwnProperty(propertyId))) {
+  /** Serializes writes to one property by its owner or staff, and returns its row. */
+  async lockProperty(propertyId) {
+    if (!(await this.propertiesRepository.lockProperty(propertyId))) {
       throw new PropertyAccessDeniedException();
     }
     return this.propertiesRepository.findProperty(propertyId);
+  }
+
+  async lockOwnProperty(user, propertyId) {
+    const row = await this.lockProperty(propertyId);
+    if (row.ownerId !== user.id) {
+      throw new PropertyAccessDeniedException();
+    }
+    return row;
   }
 
   async createProperty(user, createPropertyDto) {
@@ -74,7 +82,7 @@ export class PropertiesService {
   }
 
   async updateProperty(user, propertyId, updatePropertyDto) {
-    const row = await this.lockOwnProperty(propertyId);
+    const row = await this.lockProperty(propertyId);
     await this.propertiesRepository.updateDetails({
       ...row,
       ...this.resolveLocationChange(row, updatePropertyDto),
@@ -103,7 +111,7 @@ export class PropertiesService {
   }
 
   async setPropertyStatus(user, propertyId, { status }) {
-    const row = await this.lockOwnProperty(propertyId);
+    const row = await this.lockOwnProperty(user, propertyId);
     if (status !== row.status) {
       assertValidTransition(row, status);
       if (status === PropertyStatus.SEEKING) {

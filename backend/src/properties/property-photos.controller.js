@@ -42,8 +42,8 @@ export class PropertyPhotosController {
   @Delete('photos/:photoId')
   @HttpCode(204)
   @ApiNoContentResponse()
-  @Bind(UuidParam('id'), UuidParam('photoId'))
-  deletePropertyPhoto(propertyId, photoId) {
-    return this.propertyPhotosService.deletePhoto(propertyId, photoId);
+  @Bind(CurrentUser(), UuidParam('id'), UuidParam('photoId'))
+  deletePropertyPhoto(user, propertyId, photoId) {
+    return this.propertyPhotosService.deletePhoto(user, propertyId, photoId);
   }
 }

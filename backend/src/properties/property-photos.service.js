@@ -18,7 +18,7 @@ export class PropertyPhotosService {
   }
 
   async addPhoto(user, propertyId, { id, buffer }) {
-    const { photoIds } = await this.propertiesService.lockOwnProperty(propertyId);
+    const { photoIds } = await this.propertiesService.lockOwnProperty(user, propertyId);
     if (photoIds.length >= MAX_PROPERTY_PHOTO_COUNT) {
       throw new InvalidFieldException({
         code: ErrorCode.PHOTO_LIMIT_REACHED,
@@ -33,8 +33,8 @@ export class PropertyPhotosService {
   }
 
   /** Succeeds for a photo that is already gone, which a queued deletion can encounter. */
-  async deletePhoto(propertyId, photoId) {
-    const { photoIds } = await this.propertiesService.lockOwnProperty(propertyId);
+  async deletePhoto(user, propertyId, photoId) {
+    const { photoIds } = await this.propertiesService.lockOwnProperty(user, propertyId);
     if (photoIds.includes(photoId)) {
       const remainingIds = photoIds.filter((id) => id !== photoId);
       await this.propertiesRepository.updatePhotoIds(propertyId, remainingIds);
@@ -44,7 +44,7 @@ export class PropertyPhotosService {
 
   /** A queued request can be stale, so it changes the order and never the set of photos. */
   async reorderPhotos(user, propertyId, reorderPropertyPhotosDto) {
-    const { photoIds } = await this.propertiesService.lockOwnProperty(propertyId);
+    const { photoIds } = await this.propertiesService.lockOwnProperty(user, propertyId);
     const requestedIds = reorderPropertyPhotosDto.photoIds
       .map((id) => id.toLowerCase())
       .filter((id) => photoIds.includes(id));

@@ -116,22 +116,25 @@ async function observeAccess(property, cohost) {
 }
 
 describe('random sequences of publish, hide, reveal and delete', () => {
-  it('leave each co-host with the predicted access after every step', async () => {
-    const sequenceArbitrary = fc.array(stepArbitrary, { maxLength: 16, size: 'max' });
-    const accessProperty = fc.asyncProperty(sequenceArbitrary, async (steps) => {
-      const fixture = await createFixture();
-      const model = { ...INITIAL_MODEL };
-      for (const [name, argument] of steps) {
-        await COMMANDS[name].send(fixture, argument);
-        Object.assign(model, COMMANDS[name].predict(model, argument));
+  it.each([1, 2, 3, 4])(
+    'give the predicted access after every step, with seed=%i',
+    async (seed) => {
+      const sequenceArbitrary = fc.array(stepArbitrary, { maxLength: 16, size: 'max' });
+      const accessProperty = fc.asyncProperty(sequenceArbitrary, async (steps) => {
+        const fixture = await createFixture();
+        const model = { ...INITIAL_MODEL };
+        for (const [name, argument] of steps) {
+          await COMMANDS[name].send(fixture, argument);
+          Object.assign(model, COMMANDS[name].predict(model, argument));
 
-        const observed = await Promise.all(
-          fixture.cohosts.map((cohost) => observeAccess(fixture.property, cohost)),
-        );
-        expect(observed).toEqual(COHOST_INDEXES.map((index) => predictAccess(model, index)));
-      }
-    });
+          const observed = await Promise.all(
+            fixture.cohosts.map((cohost) => observeAccess(fixture.property, cohost)),
+          );
+          expect(observed).toEqual(COHOST_INDEXES.map((index) => predictAccess(model, index)));
+        }
+      });
 
-    await fc.assert(accessProperty, { seed: 18337, numRuns: 40 });
-  });
+      await fc.assert(accessProperty, { seed, numRuns: 10 });
+    },
+  );
 });

@@ -51,6 +51,7 @@ describe('the brief check', () => {
     ['Five minutes from MILFORD.', {}, ['MILFORD']],
     ['Near Mt. Pocono.', { townName: 'Mount Pocono' }, ['Mt. Pocono']],
     ['near lake harmony', { townName: 'Lake Harmony' }, ['lake harmony']],
+    ['Our mountain home in Mountain Home', { townName: 'Mountainhome' }, ['Mountain Home']],
     ['The house is in Effort.', { townName: 'Effort' }, ['Effort']],
     ['Effort, PA cabin.', { townName: 'Effort' }, ['Effort']],
     ['See airbnb.com/rooms/123', {}, ['airbnb.com/rooms/123']],

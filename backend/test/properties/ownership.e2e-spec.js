@@ -1,8 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { createJpegBuffer, createOwner, createStaff } from '../factories';
+import {
+  createJpegBuffer,
+  createOwner,
+  createProperty,
+  createStaff,
+  createUnclaimedProperty,
+} from '../factories';
+import { createApiClient } from '../support/api-client';
 import {
   deletePhoto,
   deleteProperty,
+  getProperty,
   patchPrivacy,
   patchProperty,
   postPhoto,
@@ -12,25 +20,74 @@ import {
 } from './property-requests';
 import { createRevealedConversation } from './reveal-factory';
 
-describe('a write to a property by someone other than its owner', () => {
+const OWNER_ONLY_WRITES = [
+  ['a privacy change', (property) => patchPrivacy(property, { isPrivate: false })],
+  ['a status change', (property) => putStatus(property, 'closed')],
+  ['a private copy', postPrivateCopy],
+  ['a photo upload', async (property) => postPhoto(property, await createJpegBuffer())],
+  ['a photo reorder', (property) => putPhotoOrder(property, [])],
+  ['a photo deletion', (property) => deletePhoto(property, randomUUID())],
+];
+
+describe('the revealed co-host and another owner', () => {
   it.each([
     ['an edit', (property) => patchProperty(property, { sleeps: 2 })],
-    ['a privacy change', (property) => patchPrivacy(property, { isPrivate: false })],
-    ['a status change', (property) => putStatus(property, 'closed')],
-    ['a private copy', postPrivateCopy],
     ['a deletion', deleteProperty],
-    ['a photo upload', async (property) => postPhoto(property, await createJpegBuffer())],
-    ['a photo reorder', (property) => putPhotoOrder(property, [])],
-    ['a photo deletion', (property) => deletePhoto(property, randomUUID())],
-  ])('answers %s as it answers an unknown id', async (description, sendRequest) => {
+    ...OWNER_ONLY_WRITES,
+  ])('are refused %s as for an unknown id', async (description, sendRequest) => {
     const { property, cohost } = await createRevealedConversation();
     const unknownIdResponse = await sendRequest({ ...property, id: randomUUID() });
 
-    for (const caller of [cohost, await createOwner(), await createStaff()]) {
+    for (const caller of [cohost, await createOwner()]) {
       const response = await sendRequest({ ...property, owner: caller });
 
       expect(response.status).toBe(403);
       expect(response.body).toEqual(unknownIdResponse.body);
     }
+  });
+});
+
+describe('staff', () => {
+  const PROPERTY_KINDS = [
+    ['an owner’s', createProperty],
+    ['an unclaimed', createUnclaimedProperty],
+  ];
+  const withStaffCaller = async ({ id }) => ({ id, owner: await createStaff() });
+
+  it.each(PROPERTY_KINDS)('can edit %s property', async (description, createTarget) => {
+    const property = await withStaffCaller(await createTarget());
+
+    await patchProperty(property, { sleeps: 2 }).expect(200);
+
+    expect((await getProperty(property)).body.sleeps).toBe(2);
+  });
+
+  it.each(PROPERTY_KINDS)('can delete %s property', async (description, createTarget) => {
+    const property = await withStaffCaller(await createTarget());
+
+    await deleteProperty(property).expect(204);
+
+    expect((await getProperty(property)).status).toBe(403);
+  });
+
+  it('reject the pending claims on a listing by deleting it', async () => {
+    const property = await createUnclaimedProperty();
+    const claimantClient = createApiClient(await createOwner());
+    await claimantClient
+      .post('/claims')
+      .send({ propertyId: property.id, note: 'The deed has been in my name since 2019.' })
+      .expect(201);
+
+    await deleteProperty(await withStaffCaller(property));
+
+    expect((await claimantClient.get('/claims')).body.items).toMatchObject([
+      { status: 'rejected' },
+    ]);
+  });
+
+  it.each(OWNER_ONLY_WRITES)('are refused %s', async (description, sendRequest) => {
+    const response = await sendRequest(await withStaffCaller(await createProperty()));
+
+    expect(response.status).toBe(403);
   });
 });

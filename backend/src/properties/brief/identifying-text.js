@@ -58,4 +58,7 @@ export function findStreetAddress(brief, addressLine) {
   );
 }
 
-export const findTownName = (brief, townName) => findPhrases(brief, [townName], TOWN_WORDS);
+export function findTownName(brief, townName) {
+  const spellings = [townName, townName.replace('Mountainhome', 'Mountain Home')];
+  return findPhrases(brief, spellings, TOWN_WORDS);
+}

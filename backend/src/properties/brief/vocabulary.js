@@ -21,7 +21,7 @@ export const NAME_AFFIXES = createWordSet(`
 `);
 
 /** The words of town names that also occur in prose, as in "a Pocono lake house". */
-export const TOWN_WORDS = createWordSet('effort lake pocono starlight sterling');
+export const TOWN_WORDS = createWordSet('effort home lake mountain pocono starlight sterling');
 
 /** Personal names that are also ordinary English words. */
 export const NAME_WORDS = new Set([

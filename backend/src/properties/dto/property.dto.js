@@ -1,5 +1,5 @@
-import { IntersectionType, PartialType } from '@nestjs/swagger';
-import { County, PropertyTier, Service } from '../../common/enums';
+import { IntersectionType, PartialType, PickType } from '@nestjs/swagger';
+import { PropertyCardDto } from '../../cards/dto/property-card.dto';
 import { FieldErrorDto } from '../../common/errors/error.dto';
 import {
   BooleanField,
@@ -45,7 +45,19 @@ class PropertyActionDto {
   refusalReason;
 }
 
-class PropertyRecordDto {
+const UNMASKED_CARD_FIELDS = [
+  'bedrooms',
+  'baths',
+  'sleeps',
+  'tier',
+  'county',
+  'brief',
+  'servicesNeeded',
+  'isPrivate',
+  'publishedAt',
+];
+
+class PropertyRecordDto extends PickType(PropertyCardDto, UNMASKED_CARD_FIELDS) {
   @UuidField()
   id;
 
@@ -64,38 +76,17 @@ class PropertyRecordDto {
   @StringField()
   townName;
 
-  @EnumField(County)
-  county;
-
   @NumberField()
   lat;
 
   @NumberField()
   lng;
 
-  @IntegerField()
-  bedrooms;
-
-  @NumberField()
-  baths;
-
-  @IntegerField()
-  sleeps;
-
-  @EnumField(PropertyTier)
-  tier;
-
   @ObjectField(PhotoDto, { isArray: true, description: 'The first photo is the cover.' })
   photos;
 
   @StringField({ isNullable: true })
   listingUrl;
-
-  @StringField()
-  brief;
-
-  @EnumField(Service, { isArray: true })
-  servicesNeeded;
 
   @NumberField({ isNullable: true })
   revenue12m;
@@ -109,17 +100,11 @@ class PropertyRecordDto {
   @EnumField(PropertyClaimStatus)
   claimStatus;
 
-  @BooleanField()
-  isPrivate;
-
   @EnumField(LocationPrecision)
   locationPrecision;
 
   @UuidField({ isNullable: true })
   revealedToCohostId;
-
-  @DateTimeField({ isNullable: true })
-  publishedAt;
 
   @DateTimeField()
   createdAt;
