@@ -19,17 +19,18 @@ const findCachedSummary = (cohostId) =>
     .flatMap((page) => page.items)
     .find((summary) => summary.id === cohostId);
 
-/** While `isPlaceholderData`, the data is a list's CohostSummaryDto plus `isOwn`. */
+/**
+ * While `isPlaceholderData`, the data is a list's CohostSummaryDto plus `isOwn`. Unlike the
+ * `placeholderData` option, it outlasts a failed request, so a listed co-host opens offline.
+ */
 export function useCohost(cohostId) {
-  const user = useCurrentUser();
-  return useScreenQuery({
+  const isOwn = useCurrentUser()?.cohostId === cohostId;
+  const query = useScreenQuery({
     queryKey: [...queryKeys.cohost, cohostId],
     queryFn: () => getCohost(cohostId),
-    placeholderData: () => {
-      const summary = findCachedSummary(cohostId);
-      return summary && { ...summary, isOwn: user?.cohostId === cohostId };
-    },
   });
+  const summary = !query.data && findCachedSummary(cohostId);
+  return summary ? { ...query, data: { ...summary, isOwn }, isPlaceholderData: true } : query;
 }
 
 export const useCohostReviews = (cohostId) =>

@@ -27,9 +27,13 @@ export const updateSearchFilters = (changes) =>
 
 export const clearSearchFilters = () => updateSearchFilters(EMPTY_FILTERS);
 
+/** Replaces the search with one for every co-host in `location`. */
+export const resetSearch = (location = {}) =>
+  useSearchStore.setState({ ...useSearchStore.getInitialState(), location });
+
 // A search shows where an owner is looking, so the next account on the device must not see it.
 useSessionStore.subscribe((session, previousSession) => {
   if (session.endedSessionCount !== previousSession.endedSessionCount) {
-    useSearchStore.setState(useSearchStore.getInitialState());
+    resetSearch();
   }
 });

@@ -1,22 +1,36 @@
 import { CohostCard } from '../../components/cohost/CohostCard';
 import { PagedList, Screen } from '../../components/layout';
+import { PropertyCardView } from '../../components/property/PropertyCardView';
 import { RouteName } from '../../constants/routeNames';
-import { useCohosts } from '../../hooks/useCohosts';
-import { useSearchStore } from '../../stores/searchStore';
+import { ResultType, useSearchResults } from '../../hooks/useSearchResults';
+import { NoResults } from './components/NoResults';
+import { SearchHeader } from './components/SearchHeader';
 
 export function ExploreScreen({ navigation }) {
-  const { location, filters } = useSearchStore();
-  const query = useCohosts({ ...location, ...filters });
+  const results = useSearchResults();
+
+  const renderCohost = (cohost) => (
+    <CohostCard
+      cohost={cohost}
+      onPress={() => navigation.navigate(RouteName.COHOST, { cohostId: cohost.id })}
+    />
+  );
+  const renderCard = (card) => (
+    <PropertyCardView
+      card={card}
+      onPress={() => navigation.navigate(RouteName.PROPERTY_CARD, { propertyId: card.propertyId })}
+    />
+  );
+
   return (
-    <Screen title="Find a local co-host" query={query}>
+    <Screen query={results.query}>
       <PagedList
-        query={query}
-        renderItem={(cohost) => (
-          <CohostCard
-            cohost={cohost}
-            onPress={() => navigation.navigate(RouteName.COHOST, { cohostId: cohost.id })}
-          />
-        )}
+        query={results.query}
+        items={results.items}
+        header={<SearchHeader results={results} />}
+        getItemKey={(item) => item.id ?? item.propertyId}
+        renderItem={results.type === ResultType.CARDS ? renderCard : renderCohost}
+        emptyState={<NoResults results={results} />}
       />
     </Screen>
   );

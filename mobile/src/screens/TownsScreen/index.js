@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { SearchBox } from '../../components/form';
+import { EmptyState, PagedList, Screen } from '../../components/layout';
+import { useTownDirectory } from '../../hooks/useTowns';
+import { groupTownsByCounty } from '../../utils/townDirectory';
+import { CountySection } from './components/CountySection';
+
+export function TownsScreen() {
+  const [searchText, setSearchText] = useState('');
+  const directoryQuery = useTownDirectory();
+
+  return (
+    <Screen title="Towns" query={directoryQuery}>
+      <PagedList
+        query={directoryQuery}
+        items={directoryQuery.data ? groupTownsByCounty(directoryQuery.data, searchText) : []}
+        header={
+          <SearchBox
+            label="Town, county or ZIP code"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        }
+        getItemKey={(group) => group.county}
+        renderItem={(group) => <CountySection group={group} />}
+        emptyState={
+          <EmptyState
+            subject="signpost"
+            title="No town matches that"
+            message="Pinekey covers Monroe, Carbon, Pike and Wayne counties."
+            action={{ label: 'Show all towns', onPress: () => setSearchText('') }}
+            isCompact
+          />
+        }
+      />
+    </Screen>
+  );
+}
