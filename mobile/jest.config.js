@@ -17,5 +17,6 @@ const createProject = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: ['ios', 'android'].map(createProject),
 };

@@ -3,6 +3,8 @@ import pg from 'pg';
 import { DatabaseUnavailableException } from '../common/errors/api-exceptions';
 
 export const APPLICATION_ROLE = 'pinekey_app';
+// Policies inflate cost estimates, so JIT compilation would take longer than the query itself.
+export const SESSION_OPTIONS = '-c jit=off';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 // Connection exception, transaction rollback, insufficient resources, operator intervention.
@@ -19,6 +21,7 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 export function createPool(poolOptions) {
   const pool = new pg.Pool({
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: SESSION_OPTIONS,
     pipeline: true,
     types,
     ...poolOptions,

@@ -1,7 +1,7 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Dependencies, Injectable, Logger } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
-import { APPLICATION_ROLE, createPool, runWithClient } from './connection-pool';
+import { APPLICATION_ROLE, createPool, runWithClient, SESSION_OPTIONS } from './connection-pool';
 import { executeStatement, executeTransaction } from './statements';
 
 const POOL_SIZE = 10;
@@ -20,7 +20,7 @@ export class DatabaseService {
   constructor(configService) {
     this.pool = createPool({
       connectionString: configService.get('DATABASE_URL'),
-      options: `-c role=${APPLICATION_ROLE} -c jit=off`,
+      options: `-c role=${APPLICATION_ROLE} ${SESSION_OPTIONS}`,
       max: POOL_SIZE,
     });
   }
