@@ -11,7 +11,7 @@ import {
 } from '@nestjs/common';
 import { ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
 import { FileUpload } from '../common/http/file-upload';
-import { CurrentUser, TypedBody, TypedQuery } from '../common/http/parameter-decorators';
+import { CurrentUser, TypedBody, TypedQuery, UuidParam } from '../common/http/parameter-decorators';
 import { IMAGE_LIMIT_MB } from '../common/limits';
 import { PhotoDto } from '../photos/dto/photo.dto';
 import { OwnProfileDto } from './dto/own-profile.dto';
@@ -54,5 +54,12 @@ export class ProfilesController {
   @Bind(CurrentUser(), TypedQuery(ProfilePhotoQueryDto), UploadedFile())
   uploadProfilePhoto(user, profilePhotoQueryDto, file) {
     return this.profilesService.uploadProfilePhoto(user, profilePhotoQueryDto, file);
+  }
+
+  @Get('photos/:photoId')
+  @ApiOkResponse({ type: PhotoDto })
+  @Bind(CurrentUser(), UuidParam('photoId'))
+  getProfilePhoto(user, photoId) {
+    return this.profilesService.getProfilePhoto(user, photoId);
   }
 }

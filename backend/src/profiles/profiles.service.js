@@ -67,4 +67,14 @@ export class ProfilesService {
     const photoId = await this.photosService.savePhoto(file.buffer, { id, cohostId });
     return this.photoUrlsService.createSignedPhoto(photoId, user.id);
   }
+
+  /** Also signs an upload that no edit refers to yet, which an unsaved form has to show. */
+  async getProfilePhoto(user, photoId) {
+    const profile = await this.getOwnProfile(user);
+    const ownPhotoIds = await this.profilesRepository.listPhotoIds(profile.id);
+    if (!ownPhotoIds.includes(photoId)) {
+      throw new RecordNotFoundException('photoId');
+    }
+    return this.photoUrlsService.createSignedPhoto(photoId, user.id);
+  }
 }

@@ -69,6 +69,28 @@ describe('POST /me/cohost-profile/photos', () => {
   });
 });
 
+describe('GET /me/cohost-profile/photos/:photoId', () => {
+  const getPhoto = (user, photo) =>
+    createApiClient(user).get(`/me/cohost-profile/photos/${photo.id}`);
+
+  it('signs an upload that the profile does not use yet', async () => {
+    const cohost = await createCohost();
+    const { body: photo } = await uploadPhoto(cohost, randomUUID());
+
+    const response = await getPhoto(cohost, photo);
+
+    expect((await createApiClient().get(response.body.url)).type).toBe('image/jpeg');
+  });
+
+  it('answers 404 for another co-host’s photo', async () => {
+    const photo = await createCohostPhoto(await createCohost());
+
+    const response = await getPhoto(await createCohost(), photo);
+
+    expect(response.status).toBe(404);
+  });
+});
+
 describe('a reference to another co-host’s photo', () => {
   it.each([
     ['logoPhotoId', (photoId) => ({ logoPhotoId: photoId })],
