@@ -1,0 +1,15 @@
+import { useOwnProfile } from '../../hooks/useOwnProfile';
+import { hasUsableData, QueryContent, Screen } from '../layout';
+
+/** A loading or error screen, until `children(query)` can draw the whole screen. */
+export function OwnProfileLoader({ screenProps, children }) {
+  const query = useOwnProfile();
+  if (hasUsableData(query)) {
+    return children(query);
+  }
+  return (
+    <Screen {...screenProps}>
+      <QueryContent query={query} />
+    </Screen>
+  );
+}

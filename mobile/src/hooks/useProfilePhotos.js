@@ -1,0 +1,83 @@
+import { useQueries } from '@tanstack/react-query';
+import { useState } from 'react';
+import { getProfilePhoto } from '../api/ownProfile';
+import { queryKeys } from '../constants/queryKeys';
+import { saveQueuedFile } from '../platform/uploadFiles';
+import { buildPhotoQueryKey } from '../services/outbox/operations/profileOperations';
+import { selectPhotos } from '../services/photoSelection';
+import { MEMORY_ONLY, queryClient } from '../services/queryClient';
+import { showErrorToast } from '../services/toasts';
+import { isProfileUploadItem } from '../utils/profile/queuedProfile';
+import { useOutbox, useOutboxItems } from './useOutbox';
+import { useQueuedFileUris } from './useQueuedFileUri';
+
+function findSavedUrls(photoId) {
+  const profile = queryClient.getQueryData(queryKeys.ownProfile);
+  if (profile?.logoPhotoId === photoId) {
+    return { url: profile.logoUrl, thumbnailUrl: profile.logoUrl };
+  }
+  const item = profile?.portfolio.find((candidate) => candidate.photoId === photoId);
+  return item && { url: item.photoUrl, thumbnailUrl: item.thumbnailUrl };
+}
+
+/**
+ * Returns a PhotoDto for each id, whose URLs are undefined until known. They come from the queued
+ * file, the saved profile, or else the server. A photo that has not uploaded has `uploadItem`.
+ */
+export function useProfilePhotos(photoIds) {
+  const uploadItems = useOutboxItems(
+    (item) => isProfileUploadItem(item) && photoIds.includes(item.variables.photoId),
+  );
+  const queuedPhotoIds = uploadItems.map((item) => item.variables.photoId);
+  const queuedUris = useQueuedFileUris(uploadItems.map((item) => item.variables.fileName));
+  const queries = useQueries({
+    queries: photoIds.map((photoId) => ({
+      queryKey: buildPhotoQueryKey(photoId),
+      queryFn: () => getProfilePhoto(photoId),
+      enabled: !queuedPhotoIds.includes(photoId) && !findSavedUrls(photoId),
+      staleTime: Infinity,
+      ...MEMORY_ONLY,
+    })),
+  });
+
+  return photoIds.map((id, index) => {
+    const queueIndex = queuedPhotoIds.indexOf(id);
+    if (queueIndex === -1) {
+      return { ...(findSavedUrls(id) ?? queries[index].data), id };
+    }
+    const uri = queuedUris[queueIndex];
+    return { id, url: uri, thumbnailUrl: uri, uploadItem: uploadItems[queueIndex] };
+  });
+}
+
+export const useProfilePhoto = (photoId) => useProfilePhotos(photoId ? [photoId] : [])[0];
+
+/** `addPhotos(maxCount)` queues the upload of each chosen photo and passes their ids to `onAdd`. */
+export function useProfilePhotoPicker(stepId, onAdd) {
+  const outbox = useOutbox();
+  const [isAdding, setIsAdding] = useState(false);
+
+  async function queuePhotos(photos) {
+    const fileNames = await Promise.all(photos.map((photo) => saveQueuedFile(photo.uri)));
+    photos.forEach(({ id }, index) =>
+      outbox.enqueue('uploadProfilePhoto', { stepId, photoId: id, fileName: fileNames[index] }),
+    );
+    onAdd(photos.map((photo) => photo.id));
+  }
+
+  async function addPhotos(maxCount) {
+    setIsAdding(true);
+    try {
+      const photos = await selectPhotos(maxCount);
+      if (photos.length > 0) {
+        await queuePhotos(photos);
+      }
+    } catch (error) {
+      showErrorToast(error);
+    } finally {
+      setIsAdding(false);
+    }
+  }
+
+  return { addPhotos, isAdding };
+}

@@ -1,0 +1,42 @@
+import { Screen, ScrollBody } from '../../../components/layout';
+import { StepList } from '../../../components/profile/StepList';
+import { Avatar, Button, Caption, Column, Notice, Row, Text } from '../../../components/ui';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useStepProgress } from '../../../hooks/useOwnProfile';
+import { useProfilePhoto } from '../../../hooks/useProfilePhotos';
+import { describeProfileStatus, getMainAction } from '../../../utils/profile/profileStatus';
+import { StepState } from '../../../utils/profile/stepProgress';
+
+export function ProfileOverview({ query, screenProps }) {
+  const navigation = useAppNavigation();
+  const profile = query.data;
+  const steps = useStepProgress(profile);
+  const logo = useProfilePhoto(profile.logoPhotoId);
+  const name = profile.businessName ?? 'Your business';
+  const completeCount = steps.filter((step) => step.state === StepState.COMPLETE).length;
+  const { label, route } = getMainAction(profile, steps);
+
+  return (
+    <Screen
+      {...screenProps}
+      query={query}
+      footer={<Button label={label} onPress={() => navigation.navigate(...route)} />}
+    >
+      <ScrollBody query={query} gap="lg">
+        <Row>
+          <Avatar name={name} imageUrl={logo?.thumbnailUrl} />
+          <Column gap="none" isFlexible>
+            <Text variant="title" role="heading" aria-level={2}>
+              {name}
+            </Text>
+            <Caption>
+              {completeCount} of {steps.length} steps complete
+            </Caption>
+          </Column>
+        </Row>
+        <Notice {...describeProfileStatus(profile)} />
+        <StepList steps={steps} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { useFieldArray, useFormState } from 'react-hook-form';
+import { View } from 'react-native';
+import { FieldFrame, TextField } from '../../../components/form';
+import { Button, Caption, Card, IconButton, Photo, Section } from '../../../components/ui';
+import { ProfileStepId } from '../../../constants/profileSteps';
+import { UpdatePortfolioItemLimits, UpdateProfileLimits } from '../../../generated/api-limits';
+import { useProfilePhoto, useProfilePhotoPicker } from '../../../hooks/useProfilePhotos';
+import { useStyles } from '../ProfileBuilderScreen.styles';
+import { UploadStatus } from './UploadStatus';
+
+const MAX_ITEM_COUNT = UpdateProfileLimits.portfolio.maxItems;
+
+function PortfolioItemCard({ form, index, photoId, onRemove }) {
+  const styles = useStyles();
+  const photo = useProfilePhoto(photoId);
+  const { errors } = useFormState({ control: form.control });
+  return (
+    <Card>
+      <FieldFrame errorMessage={errors.portfolio?.[index]?.photoId?.message}>
+        <View>
+          <Photo photo={photo} label={`Photo ${index + 1}`} style={styles.portfolioPhoto} />
+          <IconButton
+            icon="trash-outline"
+            label={`Remove photo ${index + 1}`}
+            variant="outlined"
+            onPress={onRemove}
+            style={styles.removePhotoButton}
+          />
+        </View>
+        <UploadStatus photo={photo} />
+      </FieldFrame>
+      <TextField
+        form={form}
+        name={`portfolio.${index}.title`}
+        label="Title"
+        aria-label={`Title of photo ${index + 1}`}
+        placeholder="Lakefront chalet"
+        limits={UpdatePortfolioItemLimits.title}
+        nextFieldName={`portfolio.${index}.note`}
+      />
+      <TextField
+        form={form}
+        name={`portfolio.${index}.note`}
+        label="Note"
+        aria-label={`Note on photo ${index + 1}`}
+        placeholder="What you do for this home"
+        limits={UpdatePortfolioItemLimits.note}
+        style={styles.noteInput}
+        multiline
+        isOptional
+      />
+    </Card>
+  );
+}
+
+export function PortfolioFields({ form }) {
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'portfolio' });
+  const { addPhotos, isAdding } = useProfilePhotoPicker(ProfileStepId.SPECIALTIES, (photoIds) =>
+    append(
+      photoIds.map((photoId) => ({ photoId, title: '', note: '' })),
+      { shouldFocus: false },
+    ),
+  );
+  const counter = fields.length > 0 && (
+    <Caption>
+      {fields.length} of {MAX_ITEM_COUNT}
+    </Caption>
+  );
+
+  return (
+    <Section
+      title="Portfolio"
+      description="Homes you look after. Ask their owners before you post them."
+      accessory={counter}
+    >
+      {fields.map(({ id, photoId }, index) => (
+        <PortfolioItemCard
+          key={id}
+          form={form}
+          index={index}
+          photoId={photoId}
+          onRemove={() => remove(index)}
+        />
+      ))}
+      {fields.length < MAX_ITEM_COUNT && (
+        <Button
+          label="Add photos"
+          icon="add"
+          variant="secondary"
+          isLoading={isAdding}
+          onPress={() => addPhotos(MAX_ITEM_COUNT - fields.length)}
+        />
+      )}
+    </Section>
+  );
+}

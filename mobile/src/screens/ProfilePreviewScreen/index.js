@@ -1,0 +1,12 @@
+import { OwnProfileLoader } from '../../components/profile/OwnProfileLoader';
+import { ProfilePreview } from './components/ProfilePreview';
+
+const SCREEN_PROPS = { title: 'Preview' };
+
+export function ProfilePreviewScreen() {
+  return (
+    <OwnProfileLoader screenProps={SCREEN_PROPS}>
+      {(query) => <ProfilePreview query={query} screenProps={SCREEN_PROPS} />}
+    </OwnProfileLoader>
+  );
+}
