@@ -100,7 +100,7 @@ const buildRecordsBySegment = (records, path) => ({
   cohosts: path.endsWith('/reinstatement') ? records.suspendedCohost : records.cohost,
   conversations: records.conversation,
   leads: records.property,
-  photos: records.propertyPhoto,
+  photos: path.startsWith('/me') ? records.cohostPhoto : records.propertyPhoto,
   pitches: records.pitch,
   profiles: records.pendingCohost,
   properties: path.startsWith('/staff') ? records.listing : records.property,
