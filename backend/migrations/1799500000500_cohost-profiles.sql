@@ -121,7 +121,7 @@ SELECT
   live_specialties AS specialties,
   live_portfolio AS portfolio,
   live_references AS client_references,
-  experience_years, town_ids, counties, services, fee_model, fee_value,
+  experience_years, town_ids, counties, services::text[], fee_model, fee_value,
   capacity_current, capacity_max,
   get_insurance_status(cohost_profiles) AS insurance_status,
   verified, rating_avg, rating_count, median_reply_minutes,
