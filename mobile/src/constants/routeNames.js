@@ -47,6 +47,8 @@ export const RouteName = {
 
   STAFF_CONSOLE: 'StaffConsole',
   STAFF_REPORTED_CONVERSATION: 'StaffReportedConversation',
+  STAFF_TOOLS: 'StaffTools',
+  STAFF_PROPERTIES: 'StaffProperties',
   STAFF_COHOSTS: 'StaffCohosts',
   STAFF_COHOST: 'StaffCohost',
   STAFF_DECISIONS: 'StaffDecisions',
