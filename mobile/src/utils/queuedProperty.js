@@ -70,3 +70,13 @@ export function mergeQueuedProperties(savedProperties, outboxItems) {
     ),
   );
 }
+
+/** The field errors that the editor opens with, less those whose field was edited afterwards. */
+export function listUncorrectedErrors(property) {
+  const refusedItem = findRefusedEdit(property);
+  const fieldErrors = refusedItem?.error.fieldErrors ?? [property.briefWarning].filter(Boolean);
+  const laterEdits = property.outboxItems.filter((item) => isEditorItem(item) && !item.error);
+  return fieldErrors.filter(
+    ({ field }) => !laterEdits.some((item) => field in item.variables.values),
+  );
+}

@@ -1,0 +1,67 @@
+// The parts of a full property that its owner and the revealed co-host both see.
+import { openBrowserAsync } from 'expo-web-browser';
+import { TIER_LABELS } from '../../constants/labels';
+import { LocationMap } from '../../platform/LocationMap';
+import { formatMoney, formatPercent } from '../../utils/formatText';
+import { Icon, ListCard, ListRow, Section, StatCard, Text } from '../ui';
+
+export const PropertyStats = ({ property }) => (
+  <StatCard
+    stats={[
+      { value: property.bedrooms, label: property.bedrooms === 1 ? 'Bedroom' : 'Bedrooms' },
+      { value: property.baths, label: property.baths === 1 ? 'Bath' : 'Baths' },
+      { value: property.sleeps, label: 'Sleeps' },
+    ]}
+  />
+);
+
+const FactRow = ({ title, value, formatValue }) => (
+  <ListRow
+    title={title}
+    trailing={<Text color="textSubtle">{value === null ? 'Not shared' : formatValue(value)}</Text>}
+  />
+);
+
+/** Only `savedListingUrl` opens, because the server has not yet checked a queued link. */
+export function FactsSection({ property, savedListingUrl }) {
+  const { listingUrl } = property;
+  const canOpenListing = listingUrl === savedListingUrl;
+  return (
+    <Section title="Details">
+      <ListCard>
+        <FactRow title="Tier" value={property.tier} formatValue={(tier) => TIER_LABELS[tier]} />
+        <FactRow title="Yearly revenue" value={property.revenue12m} formatValue={formatMoney} />
+        <FactRow title="Occupancy" value={property.occupancyPct} formatValue={formatPercent} />
+        {listingUrl !== null && (
+          <ListRow
+            role="link"
+            label="Open the listing"
+            title="Listing"
+            subtitle={listingUrl}
+            trailing={canOpenListing && <Icon name="open-outline" size={18} color="textSubtle" />}
+            onPress={canOpenListing ? () => openBrowserAsync(listingUrl) : undefined}
+          />
+        )}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function LocationSection({ property, description }) {
+  const { addressLine, county, lat, lng } = property;
+  return (
+    <Section title="Location" description={description}>
+      {lat !== null && (
+        <LocationMap
+          key={`${lat},${lng}`}
+          lat={lat}
+          lng={lng}
+          county={county}
+          precision="point"
+          label="Map of the property"
+        />
+      )}
+      <Text>{addressLine}</Text>
+    </Section>
+  );
+}

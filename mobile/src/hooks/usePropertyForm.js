@@ -1,0 +1,52 @@
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { showToast } from '../services/toasts';
+import {
+  DEFAULT_DETAILS,
+  DEFAULT_PRIVACY,
+  pickDetails,
+  pickPrivacy,
+} from '../utils/propertyValues';
+import { findRefusedEdit, listUncorrectedErrors } from '../utils/queuedProperty';
+import { useAddressResolution } from './useAddressResolution';
+import { useDiscardGuard } from './useDiscardGuard';
+import { showServerErrors, useFormSubmit } from './useFormSubmit';
+import { usePropertySave } from './usePropertySave';
+
+/** `privacy` is a field only while it can be part of the request that creates the property. */
+function buildInitialValues(property) {
+  if (!property) {
+    return { ...DEFAULT_DETAILS, privacy: DEFAULT_PRIVACY, photos: [] };
+  }
+  const isCreationRefused = property.isLocalOnly && findRefusedEdit(property);
+  return { ...pickDetails(property), ...(isCreationRefused && { privacy: pickPrivacy(property) }) };
+}
+
+/** The editor's state, for an OwnProperty or, when `property` is undefined, a new one. */
+export function usePropertyForm(property, onSaved) {
+  const [initialValues] = useState(() => buildInitialValues(property));
+  const [initialErrors] = useState(() => (property ? listUncorrectedErrors(property) : []));
+  const form = useForm({ defaultValues: initialValues });
+  const address = useAddressResolution(form);
+  const saveProperty = usePropertySave(property);
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+  useEffect(() => {
+    if (initialErrors.length > 0) {
+      showServerErrors(form, { reason: initialErrors[0].reason, fieldErrors: initialErrors });
+    }
+  }, [form, initialErrors]);
+
+  const submitForm = useFormSubmit(form, async () => {
+    if (!(await address.confirmLocation())) {
+      form.setFocus('addressLine');
+      showToast('Check the county before you save.');
+      return;
+    }
+    const propertyId = await saveProperty(form.getValues(), initialValues);
+    allowLeaving();
+    onSaved(propertyId);
+  });
+
+  return { form, address, hasPrivacyField: 'privacy' in initialValues, allowLeaving, submitForm };
+}

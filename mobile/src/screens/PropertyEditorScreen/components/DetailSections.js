@@ -1,0 +1,88 @@
+import { useWatch } from 'react-hook-form';
+import { ChoiceField, NumberField, StepperField, TextField } from '../../../components/form';
+import { ListCard, Section } from '../../../components/ui';
+import { SERVICE_OPTIONS, TIER_LABELS, toOptions } from '../../../constants/labels';
+import { PropertyStatus } from '../../../generated/api-enums';
+import { CreatePropertyLimits as limits } from '../../../generated/api-limits';
+
+const TIER_OPTIONS = toOptions(TIER_LABELS);
+
+export const HomeSection = ({ form }) => (
+  <Section title="The home">
+    <ListCard>
+      <StepperField form={form} name="bedrooms" label="Bedrooms" limits={limits.bedrooms} />
+      <StepperField form={form} name="baths" label="Baths" limits={limits.baths} step={0.5} />
+      <StepperField form={form} name="sleeps" label="Sleeps" limits={limits.sleeps} />
+    </ListCard>
+    <ChoiceField form={form} name="tier" label="Tier" options={TIER_OPTIONS} isSegmented />
+    <TextField
+      form={form}
+      name="listingUrl"
+      label="Listing link"
+      placeholder="airbnb.com/rooms/123"
+      isOptional
+      inputMode="url"
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="done"
+    />
+  </Section>
+);
+
+export function NeedsSection({ form, property }) {
+  const privacy = useWatch({ control: form.control, name: 'privacy' }) ?? property;
+  const isOptional = property?.status !== PropertyStatus.SEEKING;
+  return (
+    <Section
+      title="What you need"
+      description={isOptional && 'You can save without these, and add them before you publish.'}
+    >
+      <ChoiceField
+        form={form}
+        name="servicesNeeded"
+        label="Services"
+        options={SERVICE_OPTIONS}
+        isOptional={isOptional}
+      />
+      <TextField
+        form={form}
+        name="brief"
+        label="Brief"
+        placeholder="What would a great co-host take off your plate?"
+        hint={
+          privacy.isPrivate
+            ? 'Co-hosts read this. Leave out anything that identifies you or the home.'
+            : 'Co-hosts read this. Leave out your phone and e-mail.'
+        }
+        limits={limits.brief}
+        isOptional={isOptional}
+        multiline
+      />
+    </Section>
+  );
+}
+
+export const PerformanceSection = ({ form }) => (
+  <Section
+    title="The last 12 months"
+    description="Co-hosts see only a range, such as $60k–$70k. We use your revenue to estimate what each pitch would cost you."
+  >
+    <NumberField
+      form={form}
+      name="revenue12m"
+      label="Revenue"
+      prefix="$"
+      limits={limits.revenue12m}
+      isOptional
+      nextFieldName="occupancyPct"
+    />
+    <NumberField
+      form={form}
+      name="occupancyPct"
+      label="Occupancy"
+      suffix="%"
+      limits={limits.occupancyPct}
+      isOptional
+    />
+  </Section>
+);

@@ -1,0 +1,45 @@
+import { EmptyState, Screen, ScrollBody } from '../../components/layout';
+import { AddPhotosButton, MAX_PHOTO_COUNT } from '../../components/owner/AddPhotosButton';
+import { PhotoGrid } from '../../components/owner/PhotoGrid';
+import { PropertyLoader } from '../../components/owner/PropertyLoader';
+import { Section } from '../../components/ui';
+import { usePropertyPhotos } from '../../hooks/usePropertyPhotos';
+
+const TITLE = 'Photos';
+
+function PhotoManager({ propertyQuery }) {
+  const { photos, onAdd, onReorder, onRemove } = usePropertyPhotos(propertyQuery.data);
+  const audienceText = propertyQuery.data.isPrivate
+    ? 'Only a co-host you reveal this property to sees them.'
+    : 'Co-hosts see them with your search, without location data.';
+  return (
+    <Screen
+      title={TITLE}
+      query={propertyQuery}
+      footer={<AddPhotosButton photoCount={photos.length} onAdd={onAdd} />}
+    >
+      <ScrollBody>
+        {photos.length > 0 ? (
+          <Section
+            title={`${photos.length} of ${MAX_PHOTO_COUNT} photos`}
+            description={audienceText}
+          >
+            <PhotoGrid photos={photos} onReorder={onReorder} onRemove={onRemove} />
+          </Section>
+        ) : (
+          <EmptyState
+            subject="cabin"
+            title="Show the place"
+            message={`Add up to ${MAX_PHOTO_COUNT} photos. ${audienceText}`}
+          />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export const PropertyPhotosScreen = ({ route }) => (
+  <PropertyLoader propertyId={route.params.propertyId} title={TITLE}>
+    {(propertyQuery) => <PhotoManager propertyQuery={propertyQuery} />}
+  </PropertyLoader>
+);

@@ -1,0 +1,88 @@
+import { hasUsableData, QueryContent, Screen, ScrollBody } from '../../components/layout';
+import { CardPreview } from '../../components/owner/CardPreview';
+import { PrivacySummary } from '../../components/owner/PrivacySummary';
+import { BriefWarningNotice, UnsentChangesNotice } from '../../components/owner/PropertyNotices';
+import { Button, Caption, Notice } from '../../components/ui';
+import { PROPERTY_ACTION_LABELS } from '../../constants/propertyLabels';
+import { RouteName } from '../../constants/routeNames';
+import { useCardPreview } from '../../hooks/useCardPreview';
+import { useProperty } from '../../hooks/useProperties';
+import { usePublication } from '../../hooks/usePropertyActions';
+import { useIsOnline } from '../../stores/connectionStore';
+import { formatServices } from '../../utils/formatCohost';
+import { canPublish, findPublishAction } from '../../utils/publication';
+
+function PublishFooter({ property, isPreviewCurrent }) {
+  const isOnline = useIsOnline();
+  const publication = usePublication(property.id);
+  return (
+    <>
+      <Caption align="center">
+        {isOnline
+          ? 'Approved co-hosts will see this card and can pitch you.'
+          : 'Publishing needs a connection.'}
+      </Caption>
+      <Button
+        label={PROPERTY_ACTION_LABELS[findPublishAction(property).action]}
+        isDisabled={!isOnline || !isPreviewCurrent || !canPublish(property)}
+        isLoading={publication.isPending}
+        onPress={publication.mutate}
+      />
+    </>
+  );
+}
+
+export function PublishPropertyScreen({ navigation, route }) {
+  const { propertyId } = route.params;
+  const propertyQuery = useProperty(propertyId);
+  // The server's card lacks the unsent changes, so it would not be the card that gets published.
+  const isSynchronized = propertyQuery.data?.outboxItems.length === 0;
+  const previewQuery = useCardPreview(propertyId, { isEnabled: isSynchronized });
+  const openEditor = () => navigation.navigate(RouteName.PROPERTY_EDITOR, { propertyId });
+
+  function renderPreview(property) {
+    const { refusalReason } = findPublishAction(property);
+    return (
+      <ScrollBody>
+        <UnsentChangesNotice
+          property={property}
+          waitingMessage="You can publish once everything is sent, so co-hosts never see an old version."
+        />
+        <BriefWarningNotice property={property} />
+        {isSynchronized && Boolean(refusalReason) && (
+          <Notice
+            tone="warning"
+            title="Almost ready"
+            message={refusalReason}
+            action={{ label: 'Finish in the editor', onPress: openEditor }}
+          />
+        )}
+        {isSynchronized && (
+          <CardPreview query={previewQuery}>
+            {property.servicesNeeded.length > 0 && (
+              <Caption>Needs {formatServices(property.servicesNeeded)}</Caption>
+            )}
+          </CardPreview>
+        )}
+        <PrivacySummary property={property} />
+      </ScrollBody>
+    );
+  }
+
+  return (
+    <Screen
+      title="Preview"
+      query={propertyQuery}
+      footer={
+        hasUsableData(propertyQuery) && (
+          <PublishFooter
+            property={propertyQuery.data}
+            isPreviewCurrent={previewQuery.isSuccess && !previewQuery.isFetching}
+          />
+        )
+      }
+    >
+      <QueryContent query={propertyQuery}>{renderPreview}</QueryContent>
+    </Screen>
+  );
+}
