@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { StatusBar } from 'expo-status-bar';
+import { randomUUID } from 'node:crypto';
 import { Share } from 'react-native';
+import { useSessionStore } from '../../src/stores/sessionStore';
 import { api, launchApp, runAndSettle, setIsOnline } from '../support/appHarness';
 import { buildCohostUser, buildFixture, buildOwner } from '../support/fixtures';
 import { pressButton, pressDialogButton } from '../support/userActions';
@@ -150,6 +152,29 @@ describe('the reviews of a co-host', () => {
 
     expect(screen.getByText(rejectReason)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Edit review' })).toBeEnabled();
+  });
+
+  it('opens the report form for a review', async () => {
+    const review = buildReview();
+    await openProfile({ reviews: { items: [review], nextCursor: null } }, buildOwner());
+
+    await pressButton('Report the review by Dana W.');
+
+    expect(screen.getByRole('heading', { name: /this review/ })).toBeOnTheScreen();
+  });
+
+  it('shows a queued review instead of "Leave review"', async () => {
+    const conversationId = randomUUID();
+    await openProfileAsAuthor({ canReview: true, conversationId });
+    await setIsOnline(false);
+    const { outbox } = useSessionStore.getState();
+
+    await runAndSettle(() =>
+      outbox.enqueue('createReview', { conversationId, rating: 5, text: 'Quick and careful.' }),
+    );
+
+    expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Leave review' })).toBeNull();
   });
 
   it('pages through all reviews, each with its relationship', async () => {

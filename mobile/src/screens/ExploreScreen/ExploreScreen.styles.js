@@ -1,7 +1,12 @@
 import { defineStyles } from '../../theme';
 
 export const useStyles = defineStyles(({ colors, shadows, spacing }) => ({
-  searchCard: { gap: spacing.xs, paddingBottom: spacing.sm, boxShadow: shadows.floating },
+  searchCard: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    paddingBottom: spacing.xs,
+    boxShadow: shadows.floating,
+  },
   activeFilterButton: { borderWidth: 2, borderColor: colors.brand },
   filterCount: {
     position: 'absolute',

@@ -37,16 +37,16 @@ function TownPage({ bundledTown }) {
   }
 
   const header = (
-    <>
+    <Column gap="xl">
       <Hero palette={palette} />
       <TownHeadline town={bundledTown} counts={town} />
       {town && (
-        <Column gap="xl">
+        <>
           <MarketSection town={town} />
           <Section title="Co-hosts serving this town" />
-        </Column>
+        </>
       )}
-    </>
+    </Column>
   );
 
   return (

@@ -4,6 +4,8 @@ import { RouteName } from '../../../constants/routeNames';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStyles } from '../ExploreScreen.styles';
 
+const preventLineBreaks = (text) => text.replaceAll(' ', '\u00A0');
+
 export function CountLine({ results, townId }) {
   const styles = useStyles();
   const { navigate } = useAppNavigation();
@@ -15,7 +17,7 @@ export function CountLine({ results, townId }) {
         {hasUsableData(query) && (
           <Text color="textSubtle">
             <Text weight="bold">{countText}</Text>
-            {otherSideCountText && ` · ${otherSideCountText}`}
+            {otherSideCountText && ` · ${preventLineBreaks(otherSideCountText)}`}
           </Text>
         )}
       </Column>

@@ -1,9 +1,14 @@
+import { useWindowDimensions } from 'react-native';
 import { RegionOutline } from '../../../components/illustrations/RegionOutline';
 import { Badge, BadgeRow, Column, Row, Text } from '../../../components/ui';
 import { formatCohostCount, formatOwnerCount } from '../../../utils/locationCounts';
 import { formatCounty } from '../../../utils/region';
 
+// In a narrower window, the outline would force a line break inside "Brodheadsville".
+const MIN_WIDTH_FOR_OUTLINE = 350;
+
 export function TownHeadline({ town, counts }) {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Row>
       <Column gap="sm" isFlexible>
@@ -20,7 +25,9 @@ export function TownHeadline({ town, counts }) {
           </BadgeRow>
         )}
       </Column>
-      <RegionOutline height={104} county={town.county} point={town} />
+      {width / fontScale >= MIN_WIDTH_FOR_OUTLINE && (
+        <RegionOutline height={104} county={town.county} point={town} />
+      )}
     </Row>
   );
 }
