@@ -1,12 +1,13 @@
 import { Screen, ScrollBody } from '../../components/layout';
 import { PropertyLoader } from '../../components/owner/PropertyLoader';
+import { AddressSection } from '../../components/property/AddressSection';
+import { HomeSection } from '../../components/property/HomeSection';
 import { Button, Notice } from '../../components/ui';
 import { RouteName } from '../../constants/routeNames';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePropertyForm } from '../../hooks/usePropertyForm';
 import { findRefusedEdit } from '../../utils/queuedProperty';
-import { AddressSection } from './components/AddressSection';
-import { HomeSection, NeedsSection, PerformanceSection } from './components/DetailSections';
+import { NeedsSection, PerformanceSection } from './components/DetailSections';
 import { NewPhotosSection, NewPrivacySection } from './components/NewPropertySections';
 import { SavedPropertyLinks } from './components/SavedPropertyLinks';
 

@@ -1,33 +1,9 @@
 import { useWatch } from 'react-hook-form';
-import { ChoiceField, NumberField, StepperField, TextField } from '../../../components/form';
-import { ListCard, Section } from '../../../components/ui';
-import { SERVICE_OPTIONS, TIER_LABELS, toOptions } from '../../../constants/labels';
+import { ChoiceField, NumberField, TextField } from '../../../components/form';
+import { Section } from '../../../components/ui';
+import { SERVICE_OPTIONS } from '../../../constants/labels';
 import { PropertyStatus } from '../../../generated/api-enums';
 import { CreatePropertyLimits as limits } from '../../../generated/api-limits';
-
-const TIER_OPTIONS = toOptions(TIER_LABELS);
-
-export const HomeSection = ({ form }) => (
-  <Section title="The home">
-    <ListCard>
-      <StepperField form={form} name="bedrooms" label="Bedrooms" limits={limits.bedrooms} />
-      <StepperField form={form} name="baths" label="Baths" limits={limits.baths} step={0.5} />
-      <StepperField form={form} name="sleeps" label="Sleeps" limits={limits.sleeps} />
-    </ListCard>
-    <ChoiceField form={form} name="tier" label="Tier" options={TIER_OPTIONS} isSegmented />
-    <TextField
-      form={form}
-      name="listingUrl"
-      label="Listing link"
-      placeholder="airbnb.com/rooms/123"
-      isOptional
-      inputMode="url"
-      autoCapitalize="none"
-      autoCorrect={false}
-      enterKeyHint="done"
-    />
-  </Section>
-);
 
 export function NeedsSection({ form, property }) {
   const privacy = useWatch({ control: form.control, name: 'privacy' }) ?? property;
