@@ -1,21 +1,12 @@
-const {
-  name,
-  slug,
-  scheme,
-  version,
-  orientation,
-  userInterfaceStyle,
-  extra,
-} = require('../app.config');
+const { expo: sharedConfig } = require('../app.json');
 
-// Expo Go needs no icons or config plugins, whose paths are relative to the parent directory.
+// Expo Go needs no icons or config plugins, and brings its own Google Maps key.
 module.exports = {
-  name,
-  slug,
-  scheme,
-  version,
-  orientation,
-  userInterfaceStyle,
-  platforms: ['ios', 'android', 'web'],
-  extra: { ...extra, apiPort: process.env.PORT ?? 3000 },
+  ...sharedConfig,
+  extra: {
+    apiUrl: process.env.EXPO_PUBLIC_API_URL,
+    apiPort: process.env.PORT ?? 3000,
+    webUrl: process.env.EXPO_PUBLIC_WEB_URL,
+    hasGoogleMapsKey: true,
+  },
 };

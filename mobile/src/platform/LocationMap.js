@@ -1,63 +1,9 @@
-import { View } from 'react-native';
-import MapView, { Circle, Marker } from 'react-native-maps';
-import { defineStyles, useTheme } from '../theme';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { NativeMap } from './NativeMap';
+import { OutlineMap } from './OutlineMap';
 
-const AREA_BY_PRECISION = {
-  point: { spanDegrees: 0.05 },
-  town: { spanDegrees: 0.12, radiusMeters: 3_500 },
-  county: { spanDegrees: 0.6, radiusMeters: 20_000 },
-};
-const CIRCLE_FILL_ALPHA = '33';
+// Google Maps crashes an Android app whose manifest has no API key.
+export const hasNativeMap = Platform.OS === 'ios' || Constants.expoConfig.extra.hasGoogleMapsKey;
 
-/**
- * Shows a marker for `precision="point"`, and a circle around a town or county centre otherwise.
- * With `onPointChange`, the user moves the marker by dragging it or tapping the map.
- *
- * @param {{ lat: number, lng: number, county: string, precision: 'point'|'town'|'county',
- *   label: string, onPointChange?: (point: { lat: number, lng: number }) => void }} props
- */
-export function LocationMap({ lat, lng, precision, label, onPointChange }) {
-  const styles = useStyles();
-  const { colors, isDark } = useTheme();
-  const { spanDegrees, radiusMeters } = AREA_BY_PRECISION[precision];
-  const center = { latitude: lat, longitude: lng };
-  const isEditable = Boolean(onPointChange);
-  const movePoint = ({ nativeEvent: { coordinate } }) =>
-    onPointChange?.({ lat: coordinate.latitude, lng: coordinate.longitude });
-
-  return (
-    <View style={[styles.frame, !isEditable && styles.static]} aria-label={label}>
-      <MapView
-        style={styles.map}
-        initialRegion={{ ...center, latitudeDelta: spanDegrees, longitudeDelta: spanDegrees }}
-        userInterfaceStyle={isDark ? 'dark' : 'light'}
-        pitchEnabled={false}
-        rotateEnabled={false}
-        toolbarEnabled={false}
-        onPress={movePoint}
-      >
-        {radiusMeters ? (
-          <Circle
-            center={center}
-            radius={radiusMeters}
-            strokeColor={colors.brand}
-            fillColor={colors.brand + CIRCLE_FILL_ALPHA}
-          />
-        ) : (
-          <Marker
-            coordinate={center}
-            pinColor={colors.brand}
-            draggable={isEditable}
-            onDragEnd={movePoint}
-          />
-        )}
-      </MapView>
-    </View>
-  );
-}
-
-const useStyles = defineStyles(({ radius }) => ({
-  frame: { height: 200, borderRadius: radius.lg, overflow: 'hidden' },
-  static: { pointerEvents: 'none' },
-  map: { flex: 1 },
-}));
+export const LocationMap = hasNativeMap ? NativeMap : OutlineMap;

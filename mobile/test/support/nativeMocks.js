@@ -24,11 +24,13 @@ jest.mock('@expo/vector-icons/Ionicons', () => ({ __esModule: true, default: () 
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
-  default: { expoConfig: require('../../app.config'), executionEnvironment: 'standalone' },
+  default: { expoConfig: require('../../dev/app.config'), executionEnvironment: 'standalone' },
 }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
+  digestStringAsync: async (algorithm, text) =>
+    require('node:crypto').createHash(algorithm).update(text).digest('hex'),
 }));
 jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
 jest.mock('expo-image', () => {
