@@ -9,6 +9,7 @@ import { buildScreenProps } from './AccessGate';
 import { createLinkingOptions } from './linking';
 import { STACK_ROUTES } from './routes';
 import { SignedInEffects } from './SignedInEffects';
+import { SignedOutEffects } from './SignedOutEffects';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -41,7 +42,7 @@ export function RootNavigator() {
       theme={useNavigationTheme()}
       documentTitle={DOCUMENT_TITLE}
     >
-      {isSignedIn && <SignedInEffects />}
+      {isSignedIn ? <SignedInEffects /> : <SignedOutEffects />}
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name={RouteName.TABS} component={TabNavigator} />

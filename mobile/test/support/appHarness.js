@@ -1,11 +1,12 @@
-// Runs the whole app against a fake API and the in-memory socket server.
+// Runs the whole app against a fake API and the stand-ins in dev/.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { App } from '../../App';
 import { InMemorySocketServer } from '../../dev/InMemorySocketServer';
+import { RecordingPushService } from '../../dev/RecordingPushService';
 import { apiClient } from '../../src/api/client';
 import { writeSecret } from '../../src/platform/secretStorage';
 import { buildAccountStorageKey } from '../../src/stores/accountStores';
@@ -18,6 +19,8 @@ import { storedFileUris } from './fileSystemMock';
 export let api;
 /** @type {InMemorySocketServer} New for each test. */
 export let socketServer;
+/** @type {RecordingPushService} New for each test. */
+export let pushService;
 
 configure({ asyncUtilTimeout: 10_000 });
 // Query updates then arrive within the act() scope that caused them.
@@ -28,8 +31,10 @@ beforeEach(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   api = new FakeApi();
   socketServer = new InMemorySocketServer();
+  pushService = new RecordingPushService();
   apiClient.defaults.adapter = api.adapter;
   useConnectionStore.setState(useConnectionStore.getInitialState());
+  AppState.currentState = 'active';
   storedFileUris.clear();
   await AsyncStorage.clear();
   jest.clearAllMocks();
@@ -59,6 +64,7 @@ export async function launchApp({ user, path = '/', services } = {}) {
     apiUrl: 'http://127.0.0.1',
     createSocket: socketServer.createSocket,
     platformSignIn: { isAvailable: false },
+    pushService,
   };
   render(<App services={{ ...defaultServices, ...services }} />);
   await waitFor(() => screen.UNSAFE_getAllByProps({ role: 'main' }), { interval: 5 });

@@ -2,7 +2,9 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { runAndSettle } from './appHarness';
 
 async function pressElement(element) {
-  await runAndSettle(() => fireEvent.press(element));
+  await runAndSettle(() => {
+    fireEvent.press(element);
+  });
   // A screen that the press opened has only now started its requests.
   await runAndSettle();
 }

@@ -1,9 +1,11 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { defineStyles, spacing } from '../../theme';
+import { Card } from './Card';
 import { Icon } from './Icon';
-import { Row } from './Stack';
-import { Text } from './Text';
+import { IconTile } from './IconTile';
+import { Column, Row } from './Stack';
+import { Caption, Text } from './Text';
 
 function ToastCard({ text, icon, isError }) {
   const styles = useStyles();
@@ -20,10 +22,28 @@ function ToastCard({ text, icon, isError }) {
   );
 }
 
+function NotificationCard({ title, body, onPress }) {
+  const styles = useStyles();
+  return (
+    <Card onPress={onPress} style={styles.notification}>
+      <Row>
+        <IconTile icon="notifications" size={40} />
+        <Column gap="none" isFlexible>
+          <Text weight="bold">{title}</Text>
+          <Caption>{body}</Caption>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
 const TOAST_CONFIG = {
   info: ({ text1 }) => <ToastCard text={text1} icon="information-circle" />,
   success: ({ text1 }) => <ToastCard text={text1} icon="checkmark-circle" />,
   error: ({ text1 }) => <ToastCard text={text1} icon="alert-circle" isError />,
+  // A hidden toast stays mounted off screen, where its button must not take focus.
+  notification: ({ text1, text2, onPress, isVisible }) =>
+    isVisible && <NotificationCard title={text1} body={text2} onPress={onPress} />,
 };
 
 export function ToastHost() {
@@ -39,6 +59,12 @@ const useStyles = defineStyles(({ colors, radius, shadows, sizes }) => ({
     paddingVertical: spacing.md,
     borderRadius: radius.md,
     backgroundColor: colors.text,
+    boxShadow: shadows.floating,
+  },
+  notification: {
+    alignSelf: 'stretch',
+    marginHorizontal: sizes.touchTarget + spacing.sm,
+    padding: spacing.md,
     boxShadow: shadows.floating,
   },
   errorToast: { backgroundColor: colors.danger },
