@@ -51,7 +51,7 @@ BEGIN
       PERFORM log_decision('report', report.id, target.reported_user_id, 'search_paused', reason);
       PERFORM enqueue_notification(
         target.reported_user_id, 'decision', 'We paused your search', reason,
-        '/properties/' || target.property_id, target.property_id
+        '/account', target.property_id
       );
     WHEN 'warn' THEN
       PERFORM log_decision('report', report.id, target.reported_user_id, 'warned', reason);

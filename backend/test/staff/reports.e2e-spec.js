@@ -65,7 +65,9 @@ describe('a report on a card or profile', () => {
     await approveItem('reports', await createReport('card', property), { reason: REASON });
 
     expect((await findRow('properties', property.id)).status).toBe('paused');
-    expect(await listNotifications(property.owner)).toMatchObject([{ body: REASON }]);
+    expect(await listNotifications(property.owner)).toMatchObject([
+      { body: REASON, path: '/account' },
+    ]);
   });
 
   it('withholds the typed reason from the co-host who reported a private card', async () => {

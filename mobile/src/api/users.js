@@ -10,3 +10,5 @@ export const getCurrentUser = () => apiClient.get('/me');
  */
 export const updateCurrentUser = (changes, requestConfig) =>
   apiClient.patch('/me', changes, requestConfig);
+
+export const deleteCurrentUser = () => apiClient.delete('/me');

@@ -1,5 +1,11 @@
 import { RouteName } from '../../constants/routeNames';
+import { AccountDetailsScreen } from '../../screens/AccountDetailsScreen';
 import { AccountScreen } from '../../screens/AccountScreen';
+import { BlockedPeopleScreen } from '../../screens/BlockedPeopleScreen';
+import { DeleteAccountScreen } from '../../screens/DeleteAccountScreen';
+import { HelpScreen } from '../../screens/HelpScreen';
+import { PrivacyPolicyScreen, TermsScreen } from '../../screens/LegalScreen';
+import { NotificationSettingsScreen } from '../../screens/NotificationSettingsScreen';
 import { OutboxScreen } from '../../screens/OutboxScreen';
 import { ReportScreen } from '../../screens/ReportScreen';
 import { HomeRedirect } from '../HomeRedirect';
@@ -20,6 +26,39 @@ export const ACCOUNT_ROUTES = [
     title: 'Sign in',
     component: HomeRedirect,
     isModal: true,
+  },
+  {
+    name: RouteName.ACCOUNT_DETAILS,
+    path: 'account/details',
+    title: 'Your details',
+    component: AccountDetailsScreen,
+  },
+  {
+    name: RouteName.NOTIFICATION_SETTINGS,
+    path: 'account/notifications',
+    title: 'Notifications',
+    component: NotificationSettingsScreen,
+  },
+  {
+    name: RouteName.BLOCKED_PEOPLE,
+    path: 'account/blocked',
+    title: 'Blocked people',
+    component: BlockedPeopleScreen,
+  },
+  {
+    name: RouteName.DELETE_ACCOUNT,
+    path: 'account/delete',
+    title: 'Delete account',
+    component: DeleteAccountScreen,
+  },
+  { name: RouteName.HELP, path: 'help', title: 'Help', component: HelpScreen, isPublic: true },
+  { name: RouteName.TERMS, path: 'terms', title: 'Terms', component: TermsScreen, isPublic: true },
+  {
+    name: RouteName.PRIVACY_POLICY,
+    path: 'privacy',
+    title: 'Privacy policy',
+    component: PrivacyPolicyScreen,
+    isPublic: true,
   },
   {
     name: RouteName.OUTBOX,

@@ -1,10 +1,9 @@
 import { useForm } from 'react-hook-form';
+import { NameField } from '../../components/account/NameField';
 import { RolesField } from '../../components/account/RolesField';
-import { TextField } from '../../components/form';
 import { AppMark } from '../../components/illustrations/AppMark';
 import { Screen, ScrollBody } from '../../components/layout';
 import { Button, Column, Row, Text, TextButton } from '../../components/ui';
-import { UpdateUserLimits } from '../../generated/api-limits';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useQueuedWrite } from '../../hooks/useOutbox';
@@ -32,16 +31,7 @@ export function WelcomeScreen() {
           </Text>
           <Text color="textSubtle">Two quick things. You can change both later.</Text>
         </Column>
-        <TextField
-          form={form}
-          name="displayName"
-          label="Your name"
-          hint="A private search never shows it."
-          limits={UpdateUserLimits.displayName}
-          autoComplete="name"
-          autoCapitalize="words"
-          enterKeyHint="done"
-        />
+        <NameField form={form} enterKeyHint="done" />
         <RolesField form={form} />
       </ScrollBody>
     </Screen>

@@ -5,6 +5,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useCodeRequest, usePlatformSignIn } from '../../../hooks/useSignIn';
 import { useStyles } from '../SignInScreen.styles';
+import { LegalLinks } from './LegalLinks';
 
 export function EmailStep({ initialEmail, onCodeSent }) {
   const styles = useStyles();
@@ -50,6 +51,7 @@ export function EmailStep({ initialEmail, onCodeSent }) {
       />
       <Button label="Send me a code" isLoading={codeRequest.isPending} onPress={submitEmail} />
       <Caption align="center">We’ll e-mail a 6-digit code. No password needed.</Caption>
+      <LegalLinks />
     </>
   );
 }

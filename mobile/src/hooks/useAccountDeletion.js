@@ -1,0 +1,30 @@
+import { deleteCurrentUser } from '../api/users';
+import { eraseSession } from '../services/session';
+import { showSuccessToast } from '../services/toasts';
+import { requestConfirmation } from '../stores/dialogStore';
+import { useOnlineMutation } from './useOnlineMutation';
+
+async function deleteAccount() {
+  await deleteCurrentUser();
+  await eraseSession();
+  showSuccessToast('Your account has been deleted.');
+}
+
+export function useAccountDeletion() {
+  const { mutate, isPending } = useOnlineMutation(deleteAccount);
+
+  async function confirmDeletion() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete your account for good?',
+      message: 'This happens right away and can’t be undone.',
+      confirmLabel: 'Delete for good',
+      cancelLabel: 'Keep my account',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      mutate();
+    }
+  }
+
+  return { confirmDeletion, isPending };
+}
