@@ -8,7 +8,8 @@ import { useQueuedLeadUpdates } from './useLeadUpdates';
 
 const NO_LEADS = [];
 
-function useLeadsWithReminders(queryOptions) {
+/** The leads that have a reminder, earliest first, or undefined until known. */
+export function useLeadsWithReminders(queryOptions) {
   const isApproved = useIsApprovedCohost();
   const updates = useQueuedLeadUpdates();
   const { data: leads } = useQuery({

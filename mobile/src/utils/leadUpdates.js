@@ -12,6 +12,10 @@ const CLOSED_STAGES = [LeadStage.WON, LeadStage.LOST];
 
 export const findLead = (leads, propertyId) => leads.find((lead) => lead.propertyId === propertyId);
 
+/** The server's `isReminderDue` goes stale in the cache, so this uses the device's clock. */
+export const isReminderDue = ({ remindAt }) =>
+  remindAt !== null && Date.parse(remindAt) <= Date.now();
+
 /** Returns `lead` unchanged when `update` is for another lead. */
 export function applyUpdateToLead(lead, update) {
   if (lead.propertyId !== update.lead.propertyId) {

@@ -1,13 +1,22 @@
 import { useState } from 'react';
 import { EmptyState, PagedList, Screen } from '../../components/layout';
+import { ApprovalGate } from '../../components/lead/ApprovalGate';
 import { PropertyCardView } from '../../components/property/PropertyCardView';
 import { LocationPicker } from '../../components/region/LocationPicker';
-import { ChipGroup, ListCard } from '../../components/ui';
+import { Caption, ChipGroup, ListCard } from '../../components/ui';
 import { SERVICE_OPTIONS } from '../../constants/labels';
 import { RouteName } from '../../constants/routeNames';
 import { useCards } from '../../hooks/useCards';
+import { formatServices } from '../../utils/formatCohost';
 
-export function BrowseOwnersScreen({ navigation }) {
+const TITLE = 'Browse owners';
+const NO_OWNERS_CONTENT = {
+  subject: 'mailbox',
+  title: 'No owners to show yet',
+  message: 'New searches appear here as soon as owners publish them.',
+};
+
+function OwnerList({ navigation }) {
   const [location, setLocation] = useState({});
   const [services, setServices] = useState([]);
   const cardsQuery = useCards({ ...location, services });
@@ -17,6 +26,13 @@ export function BrowseOwnersScreen({ navigation }) {
     setServices([]);
   }
 
+  const hasFilters = Boolean(location.townId ?? location.county) || services.length > 0;
+  const noMatchesContent = {
+    subject: 'signpost',
+    title: 'No owners match',
+    message: 'Try a wider area or other services.',
+    action: { label: 'Clear filters', onPress: clearFilters },
+  };
   const filters = (
     <>
       <ListCard>
@@ -33,7 +49,7 @@ export function BrowseOwnersScreen({ navigation }) {
   );
 
   return (
-    <Screen title="Browse owners" query={cardsQuery}>
+    <Screen title={TITLE} query={cardsQuery}>
       <PagedList
         query={cardsQuery}
         header={filters}
@@ -44,18 +60,20 @@ export function BrowseOwnersScreen({ navigation }) {
             onPress={() =>
               navigation.navigate(RouteName.PROPERTY_CARD, { propertyId: card.propertyId })
             }
-          />
+          >
+            <Caption>Needs {formatServices(card.servicesNeeded)}</Caption>
+          </PropertyCardView>
         )}
         emptyState={
-          <EmptyState
-            subject="signpost"
-            title="No owners here yet"
-            message="Try a wider area or other services."
-            action={{ label: 'Clear filters', onPress: clearFilters }}
-            isCompact
-          />
+          <EmptyState {...(hasFilters ? noMatchesContent : NO_OWNERS_CONTENT)} isCompact />
         }
       />
     </Screen>
   );
 }
+
+export const BrowseOwnersScreen = ({ navigation }) => (
+  <ApprovalGate title={TITLE}>
+    <OwnerList navigation={navigation} />
+  </ApprovalGate>
+);

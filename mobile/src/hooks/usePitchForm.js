@@ -1,0 +1,82 @@
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { createPitchText, revisePitchText } from '../utils/pitch/pitchRevision';
+import { writePitchSentences } from '../utils/pitch/pitchSentences';
+import { buildInitialPitchValues, getPitchTerms, PitchStep } from '../utils/pitch/pitchValues';
+import { useDraftForm } from './useDraftForm';
+import { showServerErrors } from './useFormSubmit';
+import { useOutbox, useQueuedWrite } from './useOutbox';
+import { buildPitchDraftKey, useUnsentPitch } from './useUnsentPitch';
+
+/** The pitch builder's form. It resumes a draft or a refused pitch, and saves each change. */
+export function usePitchForm({ lead, profile }) {
+  const outbox = useOutbox();
+  const submitPitch = useQueuedWrite('createPitch');
+  const { draft, refusedItem } = useUnsentPitch(lead.propertyId);
+  const [isSending, setIsSending] = useState(false);
+  const { form, clearDraft } = useDraftForm(
+    buildPitchDraftKey(lead.propertyId),
+    refusedItem?.variables.values ??
+      buildInitialPitchValues({ profile, card: lead.card, today: new Date() }),
+  );
+  const stepNumber = useWatch({ control: form.control, name: 'stepNumber' });
+
+  const writeSentences = () =>
+    writePitchSentences({
+      profile,
+      lead,
+      terms: getPitchTerms(form.getValues()),
+      today: new Date(),
+    });
+  const setText = (text) =>
+    Object.entries(text).forEach(([name, value]) => form.setValue(name, value));
+
+  const reviseText = useEffectEvent(() =>
+    setText(revisePitchText(form.getValues(), writeSentences())),
+  );
+  useLayoutEffect(() => {
+    if (stepNumber === PitchStep.TEXT) {
+      reviseText();
+    }
+  }, [stepNumber, profile]);
+
+  const refusal = refusedItem?.error;
+  useEffect(() => {
+    if (refusal?.fieldErrors?.length > 0) {
+      showServerErrors(form, refusal);
+    }
+  }, [form, refusal]);
+
+  const discardRefusedItem = () => refusedItem && outbox.discard(refusedItem.id);
+
+  async function sendPitch(values) {
+    setIsSending(true);
+    try {
+      // The draft holds the text between the old item and the new one.
+      await discardRefusedItem();
+      const outcome = await submitPitch({ lead, values });
+      clearDraft();
+      return outcome;
+    } catch (error) {
+      setIsSending(false);
+      throw error;
+    }
+  }
+
+  async function discardPitch() {
+    clearDraft();
+    await discardRefusedItem();
+  }
+
+  return {
+    form,
+    stepNumber,
+    isSending,
+    refusal,
+    canDiscard: Boolean(draft ?? refusedItem),
+    showStep: (number) => form.setValue('stepNumber', number),
+    resetText: () => setText(createPitchText(writeSentences())),
+    sendPitch,
+    discardPitch,
+  };
+}

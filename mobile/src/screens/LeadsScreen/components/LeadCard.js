@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+import { LeadBadges } from '../../../components/lead/LeadBadges';
+import { LeadSummary } from '../../../components/lead/LeadSummary';
+import { Button, Card, Column, IconButton, Row, Touchable } from '../../../components/ui';
+import { RouteName } from '../../../constants/routeNames';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLeadActions } from '../../../hooks/useLeadUpdates';
+import { formatLeadTitle } from '../../../utils/formatLead';
+import { isReminderDue } from '../../../utils/leadUpdates';
+import { useStyles } from '../LeadsScreen.styles';
+import { ReminderSwipeable } from './ReminderSwipeable';
+
+function DueActions({ lead, onSnooze }) {
+  const styles = useStyles();
+  const { clearReminder } = useLeadActions();
+  return (
+    <Row gap="sm" style={styles.dueActions}>
+      {lead.canSetReminder && (
+        <Button label="Snooze" variant="secondary" isCompact isFlexible onPress={onSnooze} />
+      )}
+      <Button label="Done" isCompact isFlexible onPress={() => clearReminder(lead)} />
+    </Row>
+  );
+}
+
+export function LeadCard({ lead, onShowDetails, onEditReminder }) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const title = formatLeadTitle(lead);
+  const isDue = isReminderDue(lead);
+  const editReminder = () => onEditReminder(lead);
+  const showDetails = () => onShowDetails(lead);
+  const openCard = () =>
+    navigation.navigate(RouteName.PROPERTY_CARD, { propertyId: lead.propertyId });
+
+  return (
+    <ReminderSwipeable lead={lead} onRemind={editReminder}>
+      <Card isFlush style={isDue && styles.dueCard}>
+        <View>
+          <Touchable onPress={lead.card ? openCard : showDetails} style={styles.cardContent}>
+            <LeadSummary lead={lead} />
+            <LeadBadges lead={lead} />
+          </Touchable>
+          <Column gap="none" justify="space-between" style={styles.cardButtons}>
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={`Score and stage: ${title}`}
+              color="textSubtle"
+              onPress={showDetails}
+            />
+            {!isDue && (lead.canSetReminder || lead.remindAt) && (
+              <IconButton
+                icon="alarm-outline"
+                label={`Reminder: ${title}`}
+                color="textSubtle"
+                onPress={editReminder}
+              />
+            )}
+          </Column>
+        </View>
+        {isDue && <DueActions lead={lead} onSnooze={editReminder} />}
+      </Card>
+    </ReminderSwipeable>
+  );
+}

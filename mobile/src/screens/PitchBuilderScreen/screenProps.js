@@ -1,0 +1,1 @@
+export const SCREEN_PROPS = { title: 'New pitch', isModal: true };

@@ -1,0 +1,43 @@
+import { formatFee } from '../formatCohost';
+import { formatList, formatMoney, formatPercent } from '../formatText';
+import { parseNumber } from '../parseNumber';
+import { joinPitchSentences } from './pitchSentences';
+
+const AMOUNT_PATTERN = /\$ ?\d+(?:,\d{3})*(?:\.\d+)?k?|\d+(?:\.\d+)? ?%/gi;
+
+// A reworded greeting or closing cannot contradict the pitch, so those have no entry.
+const TOPIC_BY_SENTENCE_NAME = {
+  credentials: 'insurance or openings',
+  services: 'services',
+  startDate: 'start date',
+  fee: 'fee',
+  setupFee: 'setup fee',
+  cleaning: 'cleaning terms',
+  notice: 'notice period',
+};
+
+const listAmounts = (text) =>
+  (text.match(AMOUNT_PATTERN) ?? []).map((amount) =>
+    amount.endsWith('%') ? formatPercent(parseNumber(amount)) : formatMoney(parseNumber(amount)),
+  );
+
+/** The dollar amounts and percentages of the text that a fresh draft would not have. */
+function findUnmatchedAmounts({ body, sentences }) {
+  const draftedAmounts = listAmounts(joinPitchSentences(sentences));
+  return [...new Set(listAmounts(body))].filter((amount) => !draftedAmounts.includes(amount));
+}
+
+/** Returns a message for each way in which the form's text may disagree with its terms. */
+export function listPitchWarnings(values) {
+  const warnings = values.staleSentenceNames
+    .filter((name) => name in TOPIC_BY_SENTENCE_NAME)
+    .map((name) => {
+      const sentence = values.sentences[name];
+      const detail = sentence ? `It should now say: “${sentence}”` : 'It no longer applies.';
+      return `Your ${TOPIC_BY_SENTENCE_NAME[name]} changed after you reworded that part. ${detail}`;
+    });
+  const amounts = findUnmatchedAmounts(values);
+  return amounts.length > 0
+    ? [...warnings, `The text mentions ${formatList(amounts)}. Your fee is ${formatFee(values)}.`]
+    : warnings;
+}
