@@ -7,6 +7,8 @@ import { useDraft } from './useDraft';
 import { useOutboxItems } from './useOutbox';
 import { usePagedQuery } from './useScreenQuery';
 
+const isClaimItem = (item) => item.type === 'createClaim';
+
 const toQueuedClaim = (outboxItem) => ({
   ...outboxItem.variables,
   id: outboxItem.id,
@@ -26,7 +28,7 @@ export function useOwnClaims() {
     queryKey: queryKeys.claims,
     fetchPage: (cursor) => listOwnClaims({ cursor }),
   });
-  const outboxItems = useOutboxItems((item) => item.type === 'createClaim');
+  const outboxItems = useOutboxItems(isClaimItem);
   const [dismissedIds = [], setDismissedIds] = useDraft('dismissedClaimIds');
   const items = [...outboxItems.map(toQueuedClaim).reverse(), ...query.items]
     .filter(isLatestForProperty)
@@ -35,10 +37,17 @@ export function useOwnClaims() {
   return { ...query, items, dismissClaim: (claim) => setDismissedIds([...dismissedIds, claim.id]) };
 }
 
-export const useUnclaimedProperties = (address) =>
-  usePagedQuery({
+/** `canClaim` is also false for a listing with an unsent claim. */
+export function useUnclaimedProperties(address) {
+  const query = usePagedQuery({
     queryKey: [...queryKeys.unclaimedProperties, address],
     fetchPage: (cursor) => searchUnclaimedProperties({ address, cursor }),
     placeholderData: keepPreviousData,
     ...MEMORY_ONLY,
   });
+  const claimedIds = useOutboxItems(isClaimItem).map((item) => item.variables.propertyId);
+  const items = query.items.map((listing) =>
+    claimedIds.includes(listing.id) ? { ...listing, canClaim: false } : listing,
+  );
+  return { ...query, items };
+}

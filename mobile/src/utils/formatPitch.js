@@ -1,9 +1,17 @@
 // A formatter of an optional term returns null when the pitch does not state that term.
 import dayjs from 'dayjs';
-import { Service } from '../generated/api-enums';
-import { formatFee, formatServices } from './formatCohost';
+import { CostInput, Service } from '../generated/api-enums';
+import { formatServices } from './formatCohost';
 import { formatDate } from './formatDate';
 import { capitalizeText, formatCount, formatMoney } from './formatText';
+
+export const MISSING_COST_LABELS = {
+  [CostInput.REVENUE]: 'Needs your revenue',
+  [CostInput.MONTHLY_HOURS]: 'Hours not given',
+};
+
+export const formatYearlyCost = ({ estimatedYearlyCost }) =>
+  formatMoney(Math.round(estimatedYearlyCost));
 
 export const formatStartDate = ({ availableFrom }) =>
   dayjs(availableFrom).isAfter(dayjs(), 'day') ? formatDate(availableFrom) : 'Now';
@@ -40,10 +48,9 @@ export const OPTIONAL_TERMS = [
   { label: 'Notice to end', formatValue: formatNoticePeriod },
 ];
 
-/** @returns {{ label: string, value: string }[]} The terms that `pitch` states. */
+/** @returns {{ label: string, value: string }[]} The terms that `pitch` states, besides its fee. */
 export const listPitchTerms = (pitch) =>
   [
-    { label: 'Fee', value: formatFee(pitch) },
     ...OPTIONAL_TERMS.map(({ label, formatValue }) => ({ label, value: formatValue(pitch) })),
     { label: 'Can start', value: formatStartDate(pitch) },
     { label: 'Covers', value: capitalizeText(formatServices(pitch.services)) },

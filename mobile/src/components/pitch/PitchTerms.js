@@ -1,7 +1,9 @@
+import { formatFee } from '../../utils/formatCohost';
 import { listPitchTerms } from '../../utils/formatPitch';
 import { DefinitionList } from './DefinitionList';
 
-/** @param {{ pitch: import('../../generated/api-types').PitchDto }} props */
-export function PitchTerms({ pitch }) {
-  return <DefinitionList entries={listPitchTerms(pitch)} />;
+/** @param {{ pitch: import('../../generated/api-types').PitchDto, includesFee?: boolean }} props */
+export function PitchTerms({ pitch, includesFee = true }) {
+  const feeEntries = includesFee ? [{ label: 'Fee', value: formatFee(pitch) }] : [];
+  return <DefinitionList entries={[...feeEntries, ...listPitchTerms(pitch)]} />;
 }
