@@ -1,5 +1,6 @@
 import { TIER_LABELS } from '../constants/labels';
 import { formatCount, joinDetails } from './formatText';
+import { preventLineBreaks } from './lineBreaks';
 
 /** `4-bedroom`, `studio` */
 export const formatHomeSize = (bedrooms) => (bedrooms === 0 ? 'studio' : `${bedrooms}-bedroom`);
@@ -15,7 +16,7 @@ export const formatCardTitle = ({ title, tier, bedrooms }) =>
 export const formatCardDetails = ({ title, townOrCounty, bedrooms, baths, sleeps }) =>
   joinDetails(
     townOrCounty,
-    title && formatBedrooms(bedrooms),
-    formatCount(baths, 'bath'),
-    `sleeps ${sleeps}`,
+    title && preventLineBreaks(formatBedrooms(bedrooms)),
+    preventLineBreaks(formatCount(baths, 'bath')),
+    preventLineBreaks(`sleeps ${sleeps}`),
   );

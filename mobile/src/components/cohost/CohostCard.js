@@ -1,5 +1,11 @@
 import { FEE_UNIT_LABELS } from '../../constants/labels';
-import { countOpenings, formatFeeAmount, formatReplyTime } from '../../utils/formatCohost';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import {
+  countOpenings,
+  formatFee,
+  formatFeeAmount,
+  formatReplyTime,
+} from '../../utils/formatCohost';
 import { formatCount } from '../../utils/formatText';
 import { Avatar, Badge, BadgeRow, Caption, Card, Column, Row, Text } from '../ui';
 import { InsuranceBadge } from './InsuranceBadge';
@@ -7,6 +13,7 @@ import { RatingLine } from './RatingLine';
 
 /** Logo, name, rating and a fee: the profile's own, or that of a pitch. */
 export function CohostHeadline({ cohost, fee = cohost }) {
+  const isNarrow = useIsNarrowWindow();
   return (
     <Row>
       <Avatar name={cohost.businessName} imageUrl={cohost.logoUrl} />
@@ -15,13 +22,16 @@ export function CohostHeadline({ cohost, fee = cohost }) {
           {cohost.businessName}
         </Text>
         <RatingLine cohost={cohost} />
+        {isNarrow && <Text weight="bold">{formatFee(fee)}</Text>}
       </Column>
-      <Column gap="none" align="flex-end">
-        <Text variant="title" maxFontSizeMultiplier={1.3}>
-          {formatFeeAmount(fee)}
-        </Text>
-        <Caption maxFontSizeMultiplier={1.3}>{FEE_UNIT_LABELS[fee.feeModel]}</Caption>
-      </Column>
+      {!isNarrow && (
+        <Column gap="none" align="flex-end">
+          <Text variant="title" maxFontSizeMultiplier={1.3}>
+            {formatFeeAmount(fee)}
+          </Text>
+          <Caption maxFontSizeMultiplier={1.3}>{FEE_UNIT_LABELS[fee.feeModel]}</Caption>
+        </Column>
+      )}
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IsInSheetContext } from '../../context/IsInSheetContext';
@@ -17,13 +17,16 @@ const renderBackdrop = (props) => (
 
 /**
  * A bottom sheet as tall as its content, or full height for content that changes as the user
- * types. The content renders at the root, outside its screen's React context.
+ * types. The content renders at the root, outside its screen's React context. `footer` stays in
+ * view while the content scrolls.
  */
-export function Sheet({ isOpen, onClose, title, isFullHeight = false, children }) {
+export function Sheet({ isOpen, onClose, title, isFullHeight = false, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomClearance = footer ? footerHeight : insets.bottom;
 
   useEffect(() => {
     if (isOpen) {
@@ -60,22 +63,27 @@ export function Sheet({ isOpen, onClose, title, isFullHeight = false, children }
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          aria-modal
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
-        >
-          <Row justify="space-between">
-            <Text variant="title" role="heading" aria-level={2}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} style={styles.closeButton} />
-          </Row>
-          <IsInSheetContext value={true}>{children}</IsInSheetContext>
-        </View>
-      </BottomSheetScrollView>
+      <View role="dialog" aria-label={title} aria-modal style={styles.dialog}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.content, { paddingBottom: bottomClearance + spacing.xl }]}>
+            <Row justify="space-between">
+              <Text variant="title" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" onPress={onClose} style={styles.closeButton} />
+            </Row>
+            <IsInSheetContext value={true}>{children}</IsInSheetContext>
+          </View>
+        </BottomSheetScrollView>
+        {footer && (
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+          >
+            {footer}
+          </View>
+        )}
+      </View>
     </BottomSheetModal>
   );
 }
@@ -104,6 +112,19 @@ const useStyles = defineStyles(({ colors, radius }) => ({
     marginVertical: spacing.sm,
     borderRadius: radius.pill,
     backgroundColor: colors.border,
+  },
+  dialog: { flex: 1 },
+  // It overlaps the content's padding, because the sheet takes its height from the content alone.
+  footer: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xl,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
   },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl },
   closeButton: { marginRight: -spacing.md },

@@ -2,9 +2,8 @@ import { hasUsableData } from '../../../components/layout';
 import { Column, Row, Text, TextButton } from '../../../components/ui';
 import { RouteName } from '../../../constants/routeNames';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { preventLineBreaks } from '../../../utils/lineBreaks';
 import { useStyles } from '../ExploreScreen.styles';
-
-const preventLineBreaks = (text) => text.replaceAll(' ', '\u00A0');
 
 export function CountLine({ results, townId }) {
   const styles = useStyles();

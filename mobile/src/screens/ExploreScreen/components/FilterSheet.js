@@ -68,8 +68,19 @@ export function FilterSheet({ results, isOpen, onClose }) {
   const filters = useSearchStore((state) => state.filters);
   const isCohostSearch = results.type === ResultType.COHOSTS;
 
+  const footer = (
+    <Row gap="xxl">
+      <TextButton
+        label="Clear all"
+        isDisabled={results.filterCount === 0}
+        onPress={clearSearchFilters}
+      />
+      <Button label={`Show ${results.countText ?? 'results'}`} isFlexible onPress={onClose} />
+    </Row>
+  );
+
   return (
-    <Sheet title="Filters" isOpen={isOpen} onClose={onClose}>
+    <Sheet title="Filters" isOpen={isOpen} onClose={onClose} footer={footer}>
       <ChipFilter
         label="Services"
         description={
@@ -82,14 +93,6 @@ export function FilterSheet({ results, isOpen, onClose }) {
         onChange={(services) => updateSearchFilters({ services })}
       />
       {isCohostSearch && <CohostFilters filters={filters} />}
-      <Row gap="xxl">
-        <TextButton
-          label="Clear all"
-          isDisabled={results.filterCount === 0}
-          onPress={clearSearchFilters}
-        />
-        <Button label={`Show ${results.countText ?? 'results'}`} isFlexible onPress={onClose} />
-      </Row>
     </Sheet>
   );
 }

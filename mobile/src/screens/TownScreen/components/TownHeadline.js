@@ -1,14 +1,12 @@
-import { useWindowDimensions } from 'react-native';
 import { RegionOutline } from '../../../components/illustrations/RegionOutline';
 import { Badge, BadgeRow, Column, Row, Text } from '../../../components/ui';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { formatCohostCount, formatOwnerCount } from '../../../utils/locationCounts';
 import { formatCounty } from '../../../utils/region';
 
-// In a narrower window, the outline would force a line break inside "Brodheadsville".
-const MIN_WIDTH_FOR_OUTLINE = 350;
-
 export function TownHeadline({ town, counts }) {
-  const { width, fontScale } = useWindowDimensions();
+  // In a narrow window, the outline would force a line break inside "Brodheadsville".
+  const hasOutline = !useIsNarrowWindow();
   return (
     <Row>
       <Column gap="sm" isFlexible>
@@ -25,9 +23,7 @@ export function TownHeadline({ town, counts }) {
           </BadgeRow>
         )}
       </Column>
-      {width / fontScale >= MIN_WIDTH_FOR_OUTLINE && (
-        <RegionOutline height={104} county={town.county} point={town} />
-      )}
+      {hasOutline && <RegionOutline height={104} county={town.county} point={town} />}
     </Row>
   );
 }
