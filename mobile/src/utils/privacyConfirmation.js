@@ -19,7 +19,9 @@ export function buildPrivacyConfirmation({ savedSettings, settings, isFreshCopy 
   const bulletPoints = [
     isFreshCopy &&
       'This search closes, along with its open pitches. You get a private copy as a draft, to publish when you’re ready.',
+    addedNames && isFreshCopy && `${addedNames} won’t see the copy.`,
     addedNames &&
+      !isFreshCopy &&
       `Any pitch, reveal or contact sharing with ${addedNames} ends. If you’ve been in touch, they see only “This search has ended”.`,
     removedNames && `${removedNames} will be able to see this search.`,
     isTurnedOff('isHiddenFromNewCohosts') &&
