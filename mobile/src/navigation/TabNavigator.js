@@ -1,16 +1,20 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { RouteName } from '../constants/routeNames';
+import { useUnreadCount } from '../hooks/useInbox';
 import { buildScreenProps } from './AccessGate';
 import { FloatingTabBar } from './FloatingTabBar';
 import { TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();
 
+function TabBar(props) {
+  const unreadCount = useUnreadCount();
+  return <FloatingTabBar {...props} badgeCountByRouteName={{ [RouteName.INBOX]: unreadCount }} />;
+}
+
 export function TabNavigator() {
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <FloatingTabBar {...props} />}
-    >
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TAB_ROUTES.map((definition) => (
         <Tab.Screen key={definition.name} {...buildScreenProps(definition)} />
       ))}

@@ -12,9 +12,9 @@ import {
 } from '../../../components/ui';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useOutbox } from '../../../hooks/useOutbox';
+import { useOutboxDiscard } from '../../../hooks/useOutboxDiscard';
 import { OUTBOX_OPERATIONS } from '../../../services/outbox/operations';
 import { showSuccessToast } from '../../../services/toasts';
-import { requestConfirmation } from '../../../stores/dialogStore';
 import { formatTimeOrDate } from '../../../utils/formatDate';
 
 function StatusBadge({ item, isBlocked }) {
@@ -27,24 +27,13 @@ function StatusBadge({ item, isBlocked }) {
 export function OutboxItemCard({ item, isBlocked }) {
   const navigation = useAppNavigation();
   const outbox = useOutbox();
+  const confirmDiscard = useOutboxDiscard();
   const { getLabel, getText, getEditRoute } = OUTBOX_OPERATIONS[item.type];
   const text = getText?.(item.variables);
 
   async function copyText() {
     await copyToClipboard(text);
     showSuccessToast('Copied');
-  }
-
-  async function confirmDiscard() {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard this?',
-      message: 'It hasn’t been sent, and it will be deleted from this device.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await outbox.discard(item.id);
-    }
   }
 
   return (
@@ -74,7 +63,7 @@ export function OutboxItemCard({ item, isBlocked }) {
               variant="secondaryDanger"
               isCompact
               isFlexible
-              onPress={confirmDiscard}
+              onPress={() => confirmDiscard(item.id)}
             />
             {getEditRoute && (
               <Button

@@ -1,0 +1,32 @@
+import { listConversations } from '../api/conversations';
+import { queryKeys } from '../constants/queryKeys';
+import { useSessionStore } from '../stores/sessionStore';
+import { usePendingMessages } from './usePendingMessages';
+import { usePagedQuery } from './useScreenQuery';
+
+const useConversations = () =>
+  usePagedQuery({
+    queryKey: queryKeys.conversations,
+    fetchPage: (cursor) => listConversations({ cursor }),
+    enabled: useSessionStore((state) => state.token !== null),
+  });
+
+export const useUnreadCount = () => useConversations().firstPage?.totalUnreadCount ?? 0;
+
+function applyPendingMessages(summary, allPendingItems) {
+  const pendingItems = allPendingItems.filter(
+    (item) => item.variables.conversationId === summary.id,
+  );
+  const lastMessageAt = pendingItems.at(-1)?.createdAt ?? summary.lastMessageAt;
+  return { ...summary, pendingItems, lastMessageAt };
+}
+
+/** The conversations, most recent first, each with its `pendingItems` from the outbox. */
+export function useInbox() {
+  const query = useConversations();
+  const pendingItems = usePendingMessages();
+  const items = query.items
+    .map((summary) => applyPendingMessages(summary, pendingItems))
+    .sort((first, second) => Date.parse(second.lastMessageAt) - Date.parse(first.lastMessageAt));
+  return { ...query, items };
+}
