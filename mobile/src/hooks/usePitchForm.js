@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { showErrorToast } from '../services/toasts';
 import { createPitchText, revisePitchText } from '../utils/pitch/pitchRevision';
 import { writePitchSentences } from '../utils/pitch/pitchSentences';
 import { buildInitialPitchValues, getPitchTerms, PitchStep } from '../utils/pitch/pitchValues';
@@ -59,6 +60,10 @@ export function usePitchForm({ lead, profile }) {
       return outcome;
     } catch (error) {
       setIsSending(false);
+      // The refused field can be out of view, below a long text or in another step.
+      if (error.fieldErrors?.length > 0) {
+        showErrorToast(error.fieldErrors[0]);
+      }
       throw error;
     }
   }

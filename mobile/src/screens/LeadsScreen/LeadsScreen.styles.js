@@ -3,12 +3,10 @@ import { defineStyles } from '../../theme';
 const SWIPE_ACTION_WIDTH = 88;
 
 export const useStyles = defineStyles(({ colors, radius, spacing }) => ({
-  stageFilter: { paddingHorizontal: spacing.xl },
+  stageFilter: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
   groupHeading: { marginTop: spacing.sm },
   // The card slides to the edge of the screen, past the page's margin.
   swipeable: { overflow: 'visible' },
-  // A browser would otherwise count the end of a drag as a press of the card.
-  swipedCard: { pointerEvents: 'none' },
   swipeAction: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -27,17 +27,23 @@ function findUnmatchedAmounts({ body, sentences }) {
   return [...new Set(listAmounts(body))].filter((amount) => !draftedAmounts.includes(amount));
 }
 
-/** Returns a message for each way in which the form's text may disagree with its terms. */
-export function listPitchWarnings(values) {
-  const warnings = values.staleSentenceNames
+export const listStaleSentenceWarnings = ({ staleSentenceNames, sentences }) =>
+  staleSentenceNames
     .filter((name) => name in TOPIC_BY_SENTENCE_NAME)
     .map((name) => {
-      const sentence = values.sentences[name];
-      const detail = sentence ? `It should now say: “${sentence}”` : 'It no longer applies.';
+      const detail = sentences[name]
+        ? `It should now say: “${sentences[name]}”`
+        : 'It no longer applies.';
       return `Your ${TOPIC_BY_SENTENCE_NAME[name]} changed after you reworded that part. ${detail}`;
     });
+
+export function getAmountWarning(values) {
   const amounts = findUnmatchedAmounts(values);
   return amounts.length > 0
-    ? [...warnings, `The text mentions ${formatList(amounts)}. Your fee is ${formatFee(values)}.`]
-    : warnings;
+    ? `The text mentions ${formatList(amounts)}. Your fee is ${formatFee(values)}.`
+    : undefined;
 }
+
+/** Returns a message for each way in which the form's text may disagree with its terms. */
+export const listPitchWarnings = (values) =>
+  [...listStaleSentenceWarnings(values), getAmountWarning(values)].filter(Boolean);

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { LeadBadges } from '../../../components/lead/LeadBadges';
 import { LeadSummary } from '../../../components/lead/LeadSummary';
@@ -26,18 +27,22 @@ function DueActions({ lead, onSnooze }) {
 export function LeadCard({ lead, onShowDetails, onEditReminder }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  // A browser reports the end of a drag as a press, which must not open the card.
+  const [isSwiped, setIsSwiped] = useState(false);
   const title = formatLeadTitle(lead);
   const isDue = isReminderDue(lead);
   const editReminder = () => onEditReminder(lead);
   const showDetails = () => onShowDetails(lead);
-  const openCard = () =>
-    navigation.navigate(RouteName.PROPERTY_CARD, { propertyId: lead.propertyId });
+  const openLead = () =>
+    lead.card
+      ? navigation.navigate(RouteName.PROPERTY_CARD, { propertyId: lead.propertyId })
+      : showDetails();
 
   return (
-    <ReminderSwipeable lead={lead} onRemind={editReminder}>
+    <ReminderSwipeable lead={lead} onRemind={editReminder} onSwipedChange={setIsSwiped}>
       <Card isFlush style={isDue && styles.dueCard}>
         <View>
-          <Touchable onPress={lead.card ? openCard : showDetails} style={styles.cardContent}>
+          <Touchable onPress={isSwiped ? undefined : openLead} style={styles.cardContent}>
             <LeadSummary lead={lead} />
             <LeadBadges lead={lead} />
           </Touchable>

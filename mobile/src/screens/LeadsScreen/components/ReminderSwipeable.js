@@ -1,21 +1,19 @@
-import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef } from 'react';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon, Text, Touchable } from '../../../components/ui';
 import { playSelectionHaptic } from '../../../platform/haptics';
 import { useStyles } from '../LeadsScreen.styles';
 
 /** Reveals a Remind action on a swipe to the left. */
-export function ReminderSwipeable({ lead, onRemind, children }) {
+export function ReminderSwipeable({ lead, onRemind, onSwipedChange, children }) {
   const styles = useStyles();
   const swipeableRef = useRef(null);
-  const [isSwiped, setIsSwiped] = useState(false);
 
   // The list recycles a row for another lead, which must not inherit its open state.
   useEffect(() => {
     swipeableRef.current.reset();
-    setIsSwiped(false);
-  }, [lead.propertyId]);
+    onSwipedChange(false);
+  }, [lead.propertyId, onSwipedChange]);
 
   function handleRemind() {
     swipeableRef.current.close();
@@ -38,12 +36,12 @@ export function ReminderSwipeable({ lead, onRemind, children }) {
       enabled={lead.canSetReminder}
       renderRightActions={renderAction}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableWillClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={() => onSwipedChange(true)}
+      onSwipeableClose={() => onSwipedChange(false)}
       onSwipeableWillOpen={playSelectionHaptic}
       containerStyle={styles.swipeable}
     >
-      <View style={isSwiped && styles.swipedCard}>{children}</View>
+      {children}
     </ReanimatedSwipeable>
   );
 }

@@ -8,11 +8,12 @@ import { requestConfirmation } from '../../../stores/dialogStore';
 import { formatCardTitle } from '../../../utils/formatProperty';
 import { joinPitchSentences } from '../../../utils/pitch/pitchSentences';
 import { formatTermsSummary } from '../../../utils/pitch/pitchValues';
-import { listPitchWarnings } from '../../../utils/pitch/pitchWarnings';
+import { getAmountWarning, listStaleSentenceWarnings } from '../../../utils/pitch/pitchWarnings';
 
 export function TextStep({ form, lead, onEditTerms, onResetText }) {
   const values = useWatch({ control: form.control });
-  const warnings = listPitchWarnings(values);
+  const staleWarnings = listStaleSentenceWarnings(values);
+  const amountWarning = getAmountWarning(values);
   const isEdited = values.body !== joinPitchSentences(values.sentences);
   const dismissAction = {
     label: 'I’ve updated it',
@@ -46,6 +47,15 @@ export function TextStep({ form, lead, onEditTerms, onResetText }) {
           <TextButton label="Edit" aria-label="Edit terms" onPress={onEditTerms} />
         </Row>
       </Card>
+      {staleWarnings.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="alert-circle"
+          title="Check your text"
+          message={staleWarnings.join('\n\n')}
+          action={dismissAction}
+        />
+      )}
       <TextField
         form={form}
         name="body"
@@ -55,18 +65,11 @@ export function TextStep({ form, lead, onEditTerms, onResetText }) {
         multiline
         style={styles.input}
       />
-      {warnings.length > 0 && (
-        <Notice
-          tone="warning"
-          icon="alert-circle"
-          title="Check your text"
-          message={warnings.join('\n')}
-          action={values.staleSentenceNames.length > 0 ? dismissAction : undefined}
-        />
-      )}
+      {amountWarning && <Notice tone="warning" icon="alert-circle" message={amountWarning} />}
       {isEdited && <TextButton label="Start the text over" onPress={confirmReset} />}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 360 } });
+// A phone's input grows with its text, and `fieldSizing` makes a browser's do the same.
+const styles = StyleSheet.create({ input: { minHeight: 320, fieldSizing: 'content' } });

@@ -1,5 +1,6 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import {
+  Caption,
   Column,
   Icon,
   ListCard,
@@ -14,23 +15,25 @@ import { RouteName } from '../../../constants/routeNames';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { showErrorToast } from '../../../services/toasts';
 import { formatCardDetails, formatCardTitle } from '../../../utils/formatProperty';
-import { joinDetails } from '../../../utils/formatText';
 
 const MISSING_BAND = 'Not shared';
 
 export function CardOverview({ card, isQuoteRequested }) {
   const navigation = useAppNavigation();
-  const { propertyId, conversationId, listingUrl } = card;
+  const { propertyId, listingUrl } = card;
   return (
     <Column gap="lg">
       {card.photos.length > 0 && <PhotoCarousel photos={card.photos} />}
       <Column gap="xs">
+        {!card.isPrivate && (
+          <Caption weight="bold" color="brand">
+            {TIER_LABELS[card.tier]} home
+          </Caption>
+        )}
         <Text variant="display" role="heading" aria-level={2}>
           {formatCardTitle(card)}
         </Text>
-        <Text color="textSubtle">
-          {joinDetails(formatCardDetails(card), card.title && TIER_LABELS[card.tier])}
-        </Text>
+        <Text color="textSubtle">{formatCardDetails(card)}</Text>
       </Column>
       {isQuoteRequested && (
         <Notice
@@ -61,9 +64,7 @@ export function CardOverview({ card, isQuoteRequested }) {
               title="See the full property"
               subtitle="The owner revealed it to you"
               icon="eye-outline"
-              onPress={() =>
-                navigation.navigate(RouteName.REVEALED_PROPERTY, { propertyId, conversationId })
-              }
+              onPress={() => navigation.navigate(RouteName.REVEALED_PROPERTY, { propertyId })}
             />
           )}
           {listingUrl && (
