@@ -1,11 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { listReceivedPitches, setPitchStatus } from '../api/pitches';
 import { queryKeys } from '../constants/queryKeys';
-import { PitchAction } from '../generated/api-enums';
+import { PitchAction, PitchStatus } from '../generated/api-enums';
 import { useIsOnline } from '../stores/connectionStore';
 import { useOutboxItems } from './useOutbox';
 import { isPitchStatusItem } from './usePitchActions';
 import { usePagedQuery } from './useScreenQuery';
+
+const isActive = (pitch) => pitch.isOpen || pitch.status === PitchStatus.ACCEPTED;
 
 /** Adds `property`, and `openPitches`, which excludes those with a queued decline. */
 export function useReceivedPitches(propertyId) {
@@ -26,6 +28,7 @@ export function useReceivedPitches(propertyId) {
 
   return {
     ...query,
+    items: [...items.filter(isActive), ...items.filter((pitch) => !isActive(pitch))],
     property: query.firstPage?.property,
     openPitches: items.filter((pitch) => pitch.isOpen && !declinedIds.includes(pitch.id)),
   };
@@ -52,8 +55,12 @@ export function usePitchReadReceipts(visiblePitches) {
         requestedIds.add(id);
         setPitchStatus(id, PitchAction.READ).then(
           () => setReadIds((ids) => [...ids, id]),
-          // The pitch stays unread, so the next visit marks it.
-          () => {},
+          (error) => {
+            // Reconnecting retries. After any other failure, the next visit does.
+            if (error.isConnectionError) {
+              requestedIds.delete(id);
+            }
+          },
         );
       }
     }

@@ -16,7 +16,7 @@ export const formatYearlyCost = ({ estimatedYearlyCost }) =>
 export const formatStartDate = ({ availableFrom }) =>
   dayjs(availableFrom).isAfter(dayjs(), 'day') ? formatDate(availableFrom) : 'Now';
 
-const formatMonthlyHours = ({ estimatedMonthlyHours }) =>
+export const formatMonthlyHours = ({ estimatedMonthlyHours }) =>
   estimatedMonthlyHours === null ? null : `About ${formatCount(estimatedMonthlyHours, 'hour')}`;
 
 function formatSetupFee({ setupFee }) {
@@ -42,7 +42,6 @@ function formatNoticePeriod({ noticeDays }) {
 }
 
 export const OPTIONAL_TERMS = [
-  { label: 'Time a month', formatValue: formatMonthlyHours },
   { label: 'Setup fee', formatValue: formatSetupFee },
   { label: 'Cleaning costs', formatValue: formatCleaningBilling },
   { label: 'Notice to end', formatValue: formatNoticePeriod },
@@ -51,6 +50,7 @@ export const OPTIONAL_TERMS = [
 /** @returns {{ label: string, value: string }[]} The terms that `pitch` states, besides its fee. */
 export const listPitchTerms = (pitch) =>
   [
+    { label: 'Time a month', value: formatMonthlyHours(pitch) },
     ...OPTIONAL_TERMS.map(({ label, formatValue }) => ({ label, value: formatValue(pitch) })),
     { label: 'Can start', value: formatStartDate(pitch) },
     { label: 'Covers', value: capitalizeText(formatServices(pitch.services)) },

@@ -3,6 +3,7 @@ import { FeeModel } from '../generated/api-enums';
 import { formatExperience, INSURANCE_LABELS } from './describePitchSender';
 import { formatFee, formatFeeAmount, formatRating, formatRatingSource } from './formatCohost';
 import {
+  formatMonthlyHours,
   formatStartDate,
   formatYearlyCost,
   MISSING_COST_LABELS,
@@ -29,8 +30,13 @@ const buildServiceCell = (pitch, service) =>
     ? { kind: 'included', text: 'Included' }
     : { kind: 'excluded', text: 'Not included' };
 
-const formatShortFee = (pitch) =>
-  pitch.feeModel === FeeModel.PERCENT ? formatFeeAmount(pitch) : formatFee(pitch);
+function formatShortFee(pitch) {
+  if (pitch.feeModel === FeeModel.PERCENT) {
+    return formatFeeAmount(pitch);
+  }
+  const hours = formatMonthlyHours(pitch);
+  return hours ? `${formatFee(pitch)}, ${hours.toLowerCase()} a month` : formatFee(pitch);
+}
 
 const formatShortRating = ({ cohost }) =>
   cohost.ratingCount === 0

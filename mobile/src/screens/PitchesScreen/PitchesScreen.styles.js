@@ -3,7 +3,7 @@ import { defineStyles } from '../../theme';
 export const useStyles = defineStyles(({ colors, radius, sizes, spacing }) => ({
   viewSwitch: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
   estimate: { padding: spacing.md, borderRadius: radius.md, backgroundColor: colors.background },
-  tableRow: { flexDirection: 'row', minHeight: sizes.touchTarget, paddingRight: spacing.sm },
+  tableRow: { flexDirection: 'row', minHeight: sizes.touchTarget },
   separatedRow: { borderTopWidth: 1, borderTopColor: colors.border },
   labelCell: {
     zIndex: 1,
@@ -19,5 +19,9 @@ export const useStyles = defineStyles(({ colors, radius, sizes, spacing }) => ({
     paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.md,
   },
-  headerCell: { justifyContent: 'flex-start', paddingTop: spacing.lg },
+  headerCell: {
+    justifyContent: 'flex-start',
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.xs,
+  },
 }));

@@ -2,7 +2,7 @@ import { sizes, spacing } from '../../theme';
 
 // Larger labels would leave no room for a column on a small phone.
 export const MAX_LABEL_SCALE = 1.3;
-const LABEL_WIDTH = 96;
+const LABEL_WIDTH = 98;
 const MIN_COLUMN_WIDTH = 86;
 // Part of the third column stays visible, which shows that the table scrolls.
 const MAX_VISIBLE_COLUMN_COUNT = 2.35;
@@ -17,5 +17,11 @@ export function computeTableLayout({ width, fontScale }, columnCount) {
     MIN_COLUMN_WIDTH * fontScale,
   );
   const columnWidth = Math.floor(Math.min(preferredWidth, availableWidth));
-  return { labelWidth, columnWidth, isScrollable: columnWidth * columnCount > availableWidth };
+  return {
+    labelWidth,
+    columnWidth,
+    // At the end of the scroll range, a whole column starts beside the labels.
+    endPadding: spacing.sm + (availableWidth % columnWidth),
+    isScrollable: columnWidth * columnCount > availableWidth,
+  };
 }

@@ -47,6 +47,8 @@ export function PitchesScreen({ route }) {
         </ScrollBody>
       ) : (
         <PagedList
+          // Accepting ends the search, and the remount scrolls up to the accepted pitch.
+          key={String(property?.isSeeking)}
           query={query}
           header={notices}
           renderItem={(pitch) => (

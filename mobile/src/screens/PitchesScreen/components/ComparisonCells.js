@@ -4,14 +4,20 @@ import { RouteName } from '../../../constants/routeNames';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStyles } from '../PitchesScreen.styles';
 
+const MIN_LARGE_COST_WIDTH = 100;
+
 const RENDERER_BY_KIND = {
   text: (text) => (
     <Caption color="text" weight="semibold" align="center">
       {text}
     </Caption>
   ),
-  cost: (text) => (
-    <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+  cost: (text, width) => (
+    <Text
+      variant={width < MIN_LARGE_COST_WIDTH ? 'heading' : 'title'}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
       {text}
     </Text>
   ),
@@ -47,7 +53,7 @@ export function ValueCell({ cell: { kind, text, isLowest }, rowLabel, cohost, wi
       aria-label={`${rowLabel}, ${cohost.businessName}: ${text}${isLowest ? ', lowest' : ''}`}
       style={[styles.cell, { width }]}
     >
-      {RENDERER_BY_KIND[kind](text)}
+      {RENDERER_BY_KIND[kind](text, width)}
       {isLowest && <Badge label="Lowest" tone="brand" />}
     </View>
   );

@@ -13,13 +13,13 @@ import { ChatCell, CohostCell, ValueCell } from './ComparisonCells';
 
 // The label is inside its row, so both have one height at any text size. Translating it by the
 // scroll offset keeps it fixed while the cells pass under it.
-function TableRow({ label, labelWidth, scrollOffset, isHeader, children }) {
+function TableRow({ label, labelWidth, endPadding, scrollOffset, isHeader, children }) {
   const styles = useStyles();
   const fixedPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: scrollOffset.value }],
   }));
   return (
-    <View style={[styles.tableRow, !isHeader && styles.separatedRow]}>
+    <View style={[styles.tableRow, { paddingRight: endPadding }, !isHeader && styles.separatedRow]}>
       <Animated.View style={[styles.labelCell, { width: labelWidth }, fixedPosition]}>
         <Caption maxFontSizeMultiplier={MAX_LABEL_SCALE}>{label}</Caption>
       </Animated.View>
@@ -29,7 +29,7 @@ function TableRow({ label, labelWidth, scrollOffset, isHeader, children }) {
 }
 
 export function ComparisonTable({ pitches, servicesNeeded }) {
-  const { labelWidth, columnWidth, isScrollable } = computeTableLayout(
+  const { labelWidth, columnWidth, endPadding, isScrollable } = computeTableLayout(
     useWindowDimensions(),
     pitches.length,
   );
@@ -38,7 +38,7 @@ export function ComparisonTable({ pitches, servicesNeeded }) {
   const handleScroll = useAnimatedScrollHandler((event) => {
     scrollOffset.value = event.contentOffset.x;
   });
-  const rowProps = { labelWidth, scrollOffset };
+  const rowProps = { labelWidth, endPadding, scrollOffset };
 
   function scrollByColumns(columnCount) {
     const columnIndex = Math.round(scrollOffset.value / columnWidth) + columnCount;
