@@ -34,7 +34,7 @@ export const PROFILE_STEPS = [
     icon: 'cash-outline',
     outline: 'Services, fee and openings',
     title: 'Your work and fees',
-    description: 'You keep your whole fee. Pinekey takes no commission.',
+    description: 'Pinekey takes no commission.',
     reviewNote: 'Services, fee and openings update as soon as you save.',
     fields: ['services', 'feeModel', 'feeValue', 'capacityCurrent', 'capacityMax'],
   },

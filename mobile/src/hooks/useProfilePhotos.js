@@ -1,5 +1,4 @@
-import { useQueries } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useIsMutating, useMutation, useQueries } from '@tanstack/react-query';
 import { getProfilePhoto } from '../api/ownProfile';
 import { queryKeys } from '../constants/queryKeys';
 import { saveQueuedFile } from '../platform/uploadFiles';
@@ -10,6 +9,10 @@ import { showErrorToast } from '../services/toasts';
 import { isProfileUploadItem } from '../utils/profile/queuedProfile';
 import { useOutbox, useOutboxItems } from './useOutbox';
 import { useQueuedFileUris } from './useQueuedFileUri';
+
+// A signed URL expires after five minutes.
+const URL_RENEWAL_INTERVAL_MS = 240_000;
+const PICKER_MUTATION_KEY = ['addProfilePhotos'];
 
 function findSavedUrls(photoId) {
   const profile = queryClient.getQueryData(queryKeys.ownProfile);
@@ -35,7 +38,8 @@ export function useProfilePhotos(photoIds) {
       queryKey: buildPhotoQueryKey(photoId),
       queryFn: () => getProfilePhoto(photoId),
       enabled: !queuedPhotoIds.includes(photoId) && !findSavedUrls(photoId),
-      staleTime: Infinity,
+      staleTime: URL_RENEWAL_INTERVAL_MS,
+      refetchInterval: URL_RENEWAL_INTERVAL_MS,
       ...MEMORY_ONLY,
     })),
   });
@@ -55,29 +59,25 @@ export const useProfilePhoto = (photoId) => useProfilePhotos(photoId ? [photoId]
 /** `addPhotos(maxCount)` queues the upload of each chosen photo and passes their ids to `onAdd`. */
 export function useProfilePhotoPicker(stepId, onAdd) {
   const outbox = useOutbox();
-  const [isAdding, setIsAdding] = useState(false);
 
-  async function queuePhotos(photos) {
+  async function queuePhotos(maxCount) {
+    const photos = await selectPhotos(maxCount);
     const fileNames = await Promise.all(photos.map((photo) => saveQueuedFile(photo.uri)));
     photos.forEach(({ id }, index) =>
       outbox.enqueue('uploadProfilePhoto', { stepId, photoId: id, fileName: fileNames[index] }),
     );
-    onAdd(photos.map((photo) => photo.id));
-  }
-
-  async function addPhotos(maxCount) {
-    setIsAdding(true);
-    try {
-      const photos = await selectPhotos(maxCount);
-      if (photos.length > 0) {
-        await queuePhotos(photos);
-      }
-    } catch (error) {
-      showErrorToast(error);
-    } finally {
-      setIsAdding(false);
+    if (photos.length > 0) {
+      onAdd(photos.map((photo) => photo.id));
     }
   }
 
-  return { addPhotos, isAdding };
+  const { mutate, isPending } = useMutation({
+    mutationKey: PICKER_MUTATION_KEY,
+    mutationFn: queuePhotos,
+    onError: showErrorToast,
+  });
+  return { addPhotos: mutate, isAdding: isPending };
 }
+
+export const useIsAddingProfilePhotos = () =>
+  useIsMutating({ mutationKey: PICKER_MUTATION_KEY }) > 0;

@@ -34,14 +34,17 @@ export function useProfileStepForm(step, profile) {
   const [isDraftRestored, setIsDraftRestored] = useState(draft !== undefined);
   const form = useForm({ defaultValues: { ...initialValues, ...draft } });
 
-  const storeDraft = useEffectEvent((values) => {
+  const handleEdit = useEffectEvent(({ name, values }) => {
     const editedFields = listChangedFields(values, initialValues);
     setDraft(editedFields.length > 0 ? pickFields(values, editedFields) : undefined);
     discardUnusedUploads(outbox, step.id, values);
+    // Before its first submission, the form does not revalidate a field that a refusal marked.
+    if (name && form.getFieldState(name).error?.type === 'server') {
+      form.clearErrors(name);
+    }
   });
   useEffect(
-    () =>
-      form.subscribe({ formState: { values: true }, callback: ({ values }) => storeDraft(values) }),
+    () => form.subscribe({ formState: { values: true }, callback: (edit) => handleEdit(edit) }),
     [form],
   );
 

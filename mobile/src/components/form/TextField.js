@@ -9,6 +9,7 @@ import { TextBox } from './TextBox';
 /**
  * A text field of a react-hook-form `form`. Like every field, it is required unless `isOptional`,
  * and takes its `limits` from generated/api-limits.js. Text past a limit is kept and flagged.
+ * `validate(text)` is a further rule, which returns its message or undefined.
  */
 export function TextField({
   form,
@@ -17,6 +18,7 @@ export function TextField({
   hint,
   isOptional,
   limits,
+  validate,
   nextFieldName,
   ...inputProps
 }) {
@@ -24,7 +26,9 @@ export function TextField({
     control: form.control,
     name,
     rules: {
-      validate: (value) => validateText(value ?? '', { isRequired: !isOptional, ...limits }),
+      validate: (value) =>
+        validateText(value ?? '', { isRequired: !isOptional, ...limits }) ??
+        validate?.(value ?? ''),
     },
   });
   const text = field.value ?? '';

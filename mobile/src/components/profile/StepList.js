@@ -5,12 +5,12 @@ import { StepState } from '../../utils/profile/stepProgress';
 import { IconTile, ListCard, ListRow } from '../ui';
 
 const TILE_BY_STATE = {
-  [StepState.REFUSED]: { tone: 'danger', icon: 'alert' },
+  [StepState.REFUSED]: { tone: 'danger', icon: 'alert-circle' },
   [StepState.INCOMPLETE]: { tone: 'warning' },
   [StepState.UNSAVED]: { tone: 'warning', icon: 'create-outline' },
-  [StepState.EXPIRED]: { tone: 'warning', icon: 'alert' },
+  [StepState.EXPIRED]: { tone: 'warning', icon: 'alert-circle' },
   [StepState.EMPTY]: { tone: 'neutral' },
-  [StepState.COMPLETE]: { tone: 'brand', icon: 'checkmark' },
+  [StepState.COMPLETE]: { tone: 'brand', icon: 'checkmark-circle' },
 };
 
 /** Rows from useStepProgress, each of which opens its step in the builder. */

@@ -63,17 +63,21 @@ const QUEUED_BANNER = {
   message: 'Your profile is saved on this device. It goes to our team when you’re back online.',
 };
 
+const BLOCKED_BANNER = {
+  tone: 'danger',
+  icon: 'alert-circle',
+  title: 'Not submitted yet',
+  message: 'Fix the step marked below, and we’ll send your profile to our team.',
+};
+
 /** Returns props for Notice. */
-export function describeProfileStatus({
-  bannerState,
-  rejectReason,
-  canSubmit,
-  isSubmissionQueued,
-}) {
+export function describeProfileStatus(profile, steps) {
+  const { bannerState, rejectReason, canSubmit, isSubmissionQueued } = profile;
+  const isBlocked = findBlockingStep(steps) !== undefined;
   if (isSubmissionQueued) {
-    return QUEUED_BANNER;
+    return isBlocked ? BLOCKED_BANNER : QUEUED_BANNER;
   }
-  if (canSubmit && bannerState === ProfileBannerState.DRAFT) {
+  if (canSubmit && !isBlocked && bannerState === ProfileBannerState.DRAFT) {
     return READY_BANNER;
   }
   const banner = BANNER_BY_STATE[bannerState];

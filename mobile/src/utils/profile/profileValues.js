@@ -19,8 +19,11 @@ export const listChangedFields = (values, initialValues) =>
 export const isRatingBlank = ({ average, count, url }) =>
   average === null && count === null && url.trim() === '';
 
-export const hasInvalidRatingLink = ({ publicRating }) =>
-  Boolean(publicRating) && !LINK_PATTERN.test(publicRating.url);
+export function validateRatingLink(text) {
+  const link = text.trim();
+  const isValid = link === '' || LINK_PATTERN.test(addDefaultScheme(link));
+  return isValid ? undefined : 'Enter a link such as airbnb.com/users/show/123.';
+}
 
 export const listPhotoIds = ({ logoPhotoId, insurance, portfolio = [] }) =>
   [logoPhotoId, insurance?.photoId, ...portfolio.map((item) => item.photoId)].filter(Boolean);

@@ -40,7 +40,7 @@ export const isProfileSubmissionItem = (item) => item.type === 'submitProfile';
 export const mergeQueuedChanges = (updateItems) =>
   Object.assign({}, ...updateItems.map((item) => item.variables.changes));
 
-export const needsSubmission = (profile) =>
+const needsSubmission = (profile) =>
   SUBMITTABLE_STATUSES.includes(profile.status) && !profile.isSubmissionQueued;
 
 export const hasExpired = ({ expiresOn }) => dayjs().isAfter(expiresOn, 'day');
@@ -71,9 +71,7 @@ export function applyProfileItems(savedProfile, outboxItems) {
   const profile = {
     ...(savedProfile ?? EMPTY_PROFILE),
     ...changes,
-    // A refused update holds the submission back.
-    isSubmissionQueued:
-      queuedItems.length === outboxItems.length && queuedItems.some(isProfileSubmissionItem),
+    isSubmissionQueued: queuedItems.some(isProfileSubmissionItem),
   };
   // A form queues a required field only with a value.
   const missingFields = profile.missingFields.filter((field) => !(field in changes));

@@ -19,25 +19,22 @@ export const buildStepDraftKey = (stepId) => `profile:${stepId}`;
 const formatLength = (items, ...nouns) => items.length > 0 && formatCount(items.length, ...nouns);
 
 function summarizeInsurance({ insurance, insuranceStatus }) {
-  const date = formatDate(insurance.expiresOn);
   return insuranceStatus === InsuranceStatus.VERIFIED
-    ? `Insured until ${date}`
-    : `Insured until ${date}, not checked yet`;
+    ? `Insured until ${formatDate(insurance.expiresOn)}`
+    : 'Insurance reported';
 }
 
 const SUMMARIZER_BY_STEP_ID = {
-  [ProfileStepId.BUSINESS]: ({ businessName, experienceYears }) =>
+  [ProfileStepId.BUSINESS]: ({ experienceYears, logoPhotoId }) =>
     joinDetails(
-      businessName,
-      experienceYears === 0 ? 'first year' : formatCount(experienceYears, 'year'),
+      experienceYears === 0
+        ? 'First year'
+        : `${formatCount(experienceYears, 'year')} of experience`,
+      !logoPhotoId && 'no logo',
     ),
   [ProfileStepId.TOWNS]: ({ townIds }) => formatTownSummary(townIds),
   [ProfileStepId.WORK]: (profile) =>
-    joinDetails(
-      formatLength(profile.services, 'service'),
-      formatFee(profile),
-      formatCount(countOpenings(profile), 'opening'),
-    ),
+    joinDetails(formatFee(profile), formatCount(countOpenings(profile), 'opening')),
   [ProfileStepId.SPECIALTIES]: ({ specialties, portfolio, publicRating }) =>
     joinDetails(
       formatLength(specialties, 'specialty', 'specialties'),

@@ -1,6 +1,15 @@
 import { Screen, ScrollBody } from '../../../components/layout';
 import { StepList } from '../../../components/profile/StepList';
-import { Avatar, Button, Caption, Column, Notice, Row, Text } from '../../../components/ui';
+import {
+  Avatar,
+  Button,
+  Caption,
+  Column,
+  IconTile,
+  Notice,
+  Row,
+  Text,
+} from '../../../components/ui';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStepProgress } from '../../../hooks/useOwnProfile';
 import { useProfilePhoto } from '../../../hooks/useProfilePhotos';
@@ -12,7 +21,6 @@ export function ProfileOverview({ query, screenProps }) {
   const profile = query.data;
   const steps = useStepProgress(profile);
   const logo = useProfilePhoto(profile.logoPhotoId);
-  const name = profile.businessName ?? 'Your business';
   const completeCount = steps.filter((step) => step.state === StepState.COMPLETE).length;
   const { label, route } = getMainAction(profile, steps);
 
@@ -24,17 +32,21 @@ export function ProfileOverview({ query, screenProps }) {
     >
       <ScrollBody query={query} gap="lg">
         <Row>
-          <Avatar name={name} imageUrl={logo?.thumbnailUrl} />
+          {profile.businessName ? (
+            <Avatar name={profile.businessName} imageUrl={logo?.thumbnailUrl} />
+          ) : (
+            <IconTile icon="storefront-outline" />
+          )}
           <Column gap="none" isFlexible>
             <Text variant="title" role="heading" aria-level={2}>
-              {name}
+              {profile.businessName ?? 'Your business'}
             </Text>
             <Caption>
               {completeCount} of {steps.length} steps complete
             </Caption>
           </Column>
         </Row>
-        <Notice {...describeProfileStatus(profile)} />
+        <Notice {...describeProfileStatus(profile, steps)} />
         <StepList steps={steps} />
       </ScrollBody>
     </Screen>

@@ -11,10 +11,7 @@ export function InsuranceStep({ form }) {
   const hasCertificate = insurance.photoId !== null;
   return (
     <Column gap="xxxl">
-      <Section
-        title="Insurance"
-        description="Owners see a badge. Only you and our team see the certificate."
-      >
+      <Section title="Insurance" description="Owners see a badge, never the certificate.">
         <PhotoField
           form={form}
           name="insurance.photoId"
@@ -22,6 +19,7 @@ export function InsuranceStep({ form }) {
           description="A photo or screenshot."
           icon="document-text-outline"
           stepId={ProfileStepId.INSURANCE}
+          onRemove={() => form.clearErrors('insurance')}
           isMemoryOnly
         />
         {hasCertificate && (

@@ -18,13 +18,27 @@ import { THUMBNAIL_SIZE, useStyles } from '../ProfileBuilderScreen.styles';
 import { UploadStatus } from './UploadStatus';
 
 /** An optional field whose value is the id of one photo, or null. */
-export function PhotoField({ form, name, label, description, icon, stepId, isMemoryOnly }) {
+export function PhotoField({
+  form,
+  name,
+  label,
+  description,
+  icon,
+  stepId,
+  isMemoryOnly,
+  onRemove,
+}) {
   const styles = useStyles();
   const { field, fieldState } = useController({ control: form.control, name });
   const photo = useProfilePhoto(field.value);
   const { addPhotos, isAdding } = useProfilePhotoPicker(stepId, ([id]) => field.onChange(id));
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const noun = label.toLowerCase();
+
+  function removePhoto() {
+    field.onChange(null);
+    onRemove?.();
+  }
 
   return (
     <FieldFrame label={label} isOptional errorMessage={fieldState.error?.message}>
@@ -51,7 +65,7 @@ export function PhotoField({ form, name, label, description, icon, stepId, isMem
               icon="trash-outline"
               label={`Remove ${noun}`}
               color="textSubtle"
-              onPress={() => field.onChange(null)}
+              onPress={removePhoto}
               style={styles.edgeButton}
             />
           )}

@@ -1,11 +1,12 @@
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { FieldFrame, TextField } from '../../../components/form';
-import { Button, Caption, Card, IconButton, Photo, Section } from '../../../components/ui';
+import { Button, Caption, Card, Photo, Section } from '../../../components/ui';
 import { ProfileStepId } from '../../../constants/profileSteps';
 import { UpdatePortfolioItemLimits, UpdateProfileLimits } from '../../../generated/api-limits';
 import { useProfilePhoto, useProfilePhotoPicker } from '../../../hooks/useProfilePhotos';
 import { useStyles } from '../ProfileBuilderScreen.styles';
+import { RemoveItemButton } from './RemoveItemButton';
 import { UploadStatus } from './UploadStatus';
 
 const MAX_ITEM_COUNT = UpdateProfileLimits.portfolio.maxItems;
@@ -14,16 +15,20 @@ function PortfolioItemCard({ form, index, photoId, onRemove }) {
   const styles = useStyles();
   const photo = useProfilePhoto(photoId);
   const { errors } = useFormState({ control: form.control });
+  const titleFieldName = `portfolio.${index}.title`;
+  const noteFieldName = `portfolio.${index}.note`;
+
   return (
     <Card>
       <FieldFrame errorMessage={errors.portfolio?.[index]?.photoId?.message}>
         <View>
           <Photo photo={photo} label={`Photo ${index + 1}`} style={styles.portfolioPhoto} />
-          <IconButton
-            icon="trash-outline"
+          <RemoveItemButton
+            form={form}
+            textFieldNames={[titleFieldName, noteFieldName]}
             label={`Remove photo ${index + 1}`}
             variant="outlined"
-            onPress={onRemove}
+            onRemove={onRemove}
             style={styles.removePhotoButton}
           />
         </View>
@@ -31,16 +36,16 @@ function PortfolioItemCard({ form, index, photoId, onRemove }) {
       </FieldFrame>
       <TextField
         form={form}
-        name={`portfolio.${index}.title`}
+        name={titleFieldName}
         label="Title"
         aria-label={`Title of photo ${index + 1}`}
         placeholder="Lakefront chalet"
         limits={UpdatePortfolioItemLimits.title}
-        nextFieldName={`portfolio.${index}.note`}
+        nextFieldName={noteFieldName}
       />
       <TextField
         form={form}
-        name={`portfolio.${index}.note`}
+        name={noteFieldName}
         label="Note"
         aria-label={`Note on photo ${index + 1}`}
         placeholder="What you do for this home"
@@ -70,7 +75,7 @@ export function PortfolioFields({ form }) {
   return (
     <Section
       title="Portfolio"
-      description="Homes you look after. Ask their owners before you post them."
+      description="Homes you look after, with their owners’ OK."
       accessory={counter}
     >
       {fields.map(({ id, photoId }, index) => (

@@ -1,12 +1,20 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { NumberField, TextField } from '../../../components/form';
 import { Column, Row, Section } from '../../../components/ui';
 import { PublicRatingLimits } from '../../../generated/api-limits';
-import { isRatingBlank } from '../../../utils/profile/profileValues';
+import { isRatingBlank, validateRatingLink } from '../../../utils/profile/profileValues';
 
 /** The three fields are optional together: a value in one requires the others. */
 export function PublicRatingFields({ form }) {
   const isOptional = isRatingBlank(useWatch({ control: form.control, name: 'publicRating' }));
+
+  useEffect(() => {
+    if (isOptional) {
+      form.clearErrors('publicRating');
+    }
+  }, [form, isOptional]);
+
   return (
     <Section
       title="Rating on another site"
@@ -41,6 +49,7 @@ export function PublicRatingFields({ form }) {
         name="publicRating.url"
         label="Link to your reviews"
         placeholder="airbnb.com/users/show/123"
+        validate={validateRatingLink}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}

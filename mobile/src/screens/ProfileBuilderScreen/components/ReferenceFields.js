@@ -1,17 +1,19 @@
 import { useFieldArray } from 'react-hook-form';
 import { TextField } from '../../../components/form';
-import { Button, Card, IconButton, Row, Section, Text } from '../../../components/ui';
+import { Button, Card, Row, Section, Text } from '../../../components/ui';
 import { ClientReferenceLimits, UpdateProfileLimits } from '../../../generated/api-limits';
 import { useStyles } from '../ProfileBuilderScreen.styles';
+import { RemoveItemButton } from './RemoveItemButton';
 
 const BLANK_REFERENCE = { relation: '', name: '', contact: '' };
 
 function ReferenceCard({ form, index, onRemove }) {
   const styles = useStyles();
   const title = `Reference ${index + 1}`;
+  const buildFieldName = (key) => `references.${index}.${key}`;
   const buildFieldProps = (key) => ({
     form,
-    name: `references.${index}.${key}`,
+    name: buildFieldName(key),
     limits: ClientReferenceLimits[key],
   });
 
@@ -19,11 +21,12 @@ function ReferenceCard({ form, index, onRemove }) {
     <Card role="group" aria-label={title}>
       <Row justify="space-between">
         <Text variant="heading">{title}</Text>
-        <IconButton
-          icon="trash-outline"
+        <RemoveItemButton
+          form={form}
+          textFieldNames={Object.keys(BLANK_REFERENCE).map(buildFieldName)}
           label={`Remove ${title.toLowerCase()}`}
           color="textSubtle"
-          onPress={onRemove}
+          onRemove={onRemove}
           style={styles.edgeButton}
         />
       </Row>
@@ -32,14 +35,14 @@ function ReferenceCard({ form, index, onRemove }) {
         label="How they know you"
         placeholder="Owner since 2022"
         hint="Owners see this line."
-        nextFieldName={`references.${index}.name`}
+        nextFieldName={buildFieldName('name')}
       />
       <TextField
         {...buildFieldProps('name')}
         label="Name"
         autoCapitalize="words"
         autoComplete="off"
-        nextFieldName={`references.${index}.contact`}
+        nextFieldName={buildFieldName('contact')}
         isOptional
       />
       <TextField
@@ -58,10 +61,7 @@ function ReferenceCard({ form, index, onRemove }) {
 export function ReferenceFields({ form }) {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'references' });
   return (
-    <Section
-      title="References"
-      description="Only you and our team see their names and contact details."
-    >
+    <Section title="References" description="Only our team sees names and contact details.">
       {fields.map(({ id }, index) => (
         <ReferenceCard key={id} form={form} index={index} onRemove={() => remove(index)} />
       ))}

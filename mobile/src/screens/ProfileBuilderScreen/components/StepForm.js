@@ -1,11 +1,12 @@
 import { Keyboard } from 'react-native';
 import { Screen, ScrollBody } from '../../../components/layout';
-import { Button, Column, Row, StepHeader, TextButton } from '../../../components/ui';
+import { Button, Caption, Column, Row, StepHeader, TextButton } from '../../../components/ui';
 import { PROFILE_STEPS, ProfileStepId } from '../../../constants/profileSteps';
 import { RouteName } from '../../../constants/routeNames';
 import { ProfileStatus } from '../../../generated/api-enums';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { useIsAddingProfilePhotos } from '../../../hooks/useProfilePhotos';
 import { useProfileStepForm } from '../../../hooks/useProfileStepForm';
 import { useSystemBack } from '../../../hooks/useSystemBack';
 import { showWriteToast } from '../../../services/toasts';
@@ -30,15 +31,16 @@ export function StepForm({ step, profile, screenProps }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { form, saveStep, ...noticeProps } = useProfileStepForm(step, profile);
-  const { isSubmitting } = form.formState;
+  const { isSubmitting, errors } = form.formState;
+  const isBusy = useIsAddingProfilePhotos() || isSubmitting;
   const Fields = FIELDS_BY_STEP_ID[step.id];
   const stepIndex = PROFILE_STEPS.indexOf(step);
   const isLastStep = stepIndex === PROFILE_STEPS.length - 1;
-  const isWizard = profile.status === ProfileStatus.DRAFT;
+  const isWizard = profile.status === ProfileStatus.DRAFT && !profile.isSubmissionQueued;
   const hasPreviousStep = isWizard && stepIndex > 0;
 
   const showStep = (index) => navigation.setParams({ stepId: PROFILE_STEPS[index].id });
-  useSystemBack(hasPreviousStep && !isSubmitting, () => showStep(stepIndex - 1));
+  useSystemBack(hasPreviousStep && !isBusy, () => showStep(stepIndex - 1));
 
   const buildSaveHandler = (onSaved) => async (values) => {
     // Text typed during the request would not be saved.
@@ -68,21 +70,28 @@ export function StepForm({ step, profile, screenProps }) {
     : { label: 'Save', onPress: saveAndClose };
 
   const footer = (
-    <Row>
-      {hasPreviousStep && (
-        <Button
-          label="Back"
-          variant="secondary"
-          isDisabled={isSubmitting}
-          onPress={() => showStep(stepIndex - 1)}
-        />
+    <>
+      {Object.keys(errors).length > 0 && (
+        <Caption color="danger" weight="semibold" align="center">
+          Check the details marked above.
+        </Caption>
       )}
-      <Button {...mainAction} isLoading={isSubmitting} isFlexible />
-    </Row>
+      <Row>
+        {hasPreviousStep && (
+          <Button
+            label="Back"
+            variant="secondary"
+            isDisabled={isBusy}
+            onPress={() => showStep(stepIndex - 1)}
+          />
+        )}
+        <Button {...mainAction} isLoading={isBusy} isFlexible />
+      </Row>
+    </>
   );
   const saveButton = isWizard && (
     <Column style={styles.headerAction}>
-      <TextButton label="Save" isDisabled={isSubmitting} onPress={saveAndClose} />
+      <TextButton label="Save & exit" isDisabled={isBusy} onPress={saveAndClose} />
     </Column>
   );
 
