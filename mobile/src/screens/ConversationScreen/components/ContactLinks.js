@@ -28,6 +28,7 @@ function ContactLink({ verb, icon, text, url }) {
 }
 
 export function ContactLinks({ contact: { email, phone } }) {
+  const styles = useStyles();
   return (
     <Row gap="none" justify="space-between" isWrapping style={styles.contactLinks}>
       {phone !== null && (
