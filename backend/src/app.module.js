@@ -13,8 +13,7 @@ import { CardsModule } from './cards/cards.module';
 import { ClaimsModule } from './claims/claims.module';
 import { CohostsModule } from './cohosts/cohosts.module';
 import { HttpExceptionFilter } from './common/errors/http-exception.filter';
-import { FileUploadInterceptor } from './common/http/file-upload';
-import { createLoggerOptions } from './common/http/logger-options';
+import { createLoggerOptions } from './common/http/logging';
 import { validationPipe } from './common/http/validation-pipe';
 import { ConversationsModule } from './conversations/conversations.module';
 import { DatabaseModule } from './database/database.module';
@@ -71,7 +70,6 @@ import { UsersModule } from './users/users.module';
     { provide: APP_GUARD, useClass: SessionGuard },
     { provide: APP_GUARD, useClass: RateLimitGuard },
     { provide: APP_GUARD, useClass: AccessGuard },
-    { provide: APP_INTERCEPTOR, useClass: FileUploadInterceptor },
     { provide: APP_INTERCEPTOR, useClass: TransactionInterceptor },
     { provide: APP_PIPE, useValue: validationPipe },
     { provide: APP_FILTER, useClass: HttpExceptionFilter },

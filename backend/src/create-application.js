@@ -3,6 +3,7 @@ import { SwaggerModule } from '@nestjs/swagger';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { AppModule } from './app.module';
+import { logRequests } from './common/http/logging';
 import { createOpenApiDocument } from './common/http/openapi-document';
 import { JSON_BODY_LIMIT_KB } from './common/limits';
 import { verifyDatabase } from './database/verify-database';
@@ -53,6 +54,7 @@ export async function createApplication(options) {
   app.useLogger(app.get(Logger));
   app.set('trust proxy', config.TRUST_PROXY);
   app.set('etag', false);
+  app.use(logRequests(app.get(Logger)));
   app.use(helmet(HELMET_OPTIONS), disableCaching, disableKeepAliveOnShutdown(app.getHttpServer()));
   app.enableCors({ origin: config.CORS_ORIGINS, maxAge: CORS_PREFLIGHT_MAX_AGE_SECONDS });
   app.useBodyParser('json', { limit: `${JSON_BODY_LIMIT_KB}kb` });

@@ -1,10 +1,10 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { SessionsRepository } from './sessions.repository';
 
 const TOKEN_BYTE_COUNT = 32;
 
-const hashToken = (token) => createHash('sha256').update(token).digest();
+const hashToken = (token) => hash('sha256', token, 'buffer');
 
 @Injectable()
 @Dependencies(SessionsRepository)

@@ -9,10 +9,11 @@ export const toMessagePreview = (row) => ({
   sentAt: row.sentAt,
 });
 
-export const toMessage = (row) => ({
-  ...toMessagePreview(row),
-  conversationId: row.conversationId,
-  clientId: row.clientId,
-  pitch: toPitch(row, row.viewerRole),
-  quoteRequest: row.quoteRequestId && { id: row.quoteRequestId, note: row.quoteRequestNote },
-});
+// In Node 20, adding keys after a spread is many times slower than Object.assign.
+export const toMessage = (row) =>
+  Object.assign(toMessagePreview(row), {
+    conversationId: row.conversationId,
+    clientId: row.clientId,
+    pitch: toPitch(row, row.viewerRole),
+    quoteRequest: row.quoteRequestId && { id: row.quoteRequestId, note: row.quoteRequestNote },
+  });

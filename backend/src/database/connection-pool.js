@@ -7,6 +7,8 @@ export const APPLICATION_ROLE = 'pinekey_app';
 export const SESSION_OPTIONS = '-c jit=off';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
+// Closing a connection discards its prepared statements and plans.
+const IDLE_TIMEOUT_MS = 5 * 60_000;
 // Connection exception, transaction rollback, insufficient resources, operator intervention.
 const TRANSIENT_SQLSTATE_CLASSES = ['08', '40', '53', '57'];
 
@@ -21,6 +23,7 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 export function createPool(poolOptions) {
   const pool = new pg.Pool({
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     options: SESSION_OPTIONS,
     pipeline: true,
     types,

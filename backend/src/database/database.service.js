@@ -1,11 +1,14 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Dependencies, Injectable, Logger } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
+import pg from 'pg';
 import { APPLICATION_ROLE, createPool, runWithClient, SESSION_OPTIONS } from './connection-pool';
-import { executeStatement, executeTransaction } from './statements';
+import { executeCommand, executeStatement, executeTransaction } from './statements';
 
 const POOL_SIZE = 10;
-const SET_USER_SQL = "SELECT set_config('app.user_id', $1, true)";
+
+// SET accepts no parameters.
+const buildBeginSql = (userId) => `BEGIN; SET LOCAL app.user_id = ${pg.escapeLiteral(userId)}`;
 
 /**
  * Runs SQL as the restricted role, on behalf of the current user. Row-level security decides
@@ -62,12 +65,11 @@ export class DatabaseService {
       return executeStatement(this.pool, sql, parameters);
     }
     return runWithClient(this.pool, async (client) => {
-      // The connection is pipelined, so these four statements take one round trip.
-      const [, , rows] = await Promise.all([
-        executeStatement(client, 'BEGIN'),
-        executeStatement(client, SET_USER_SQL, [userId]),
+      // The connection is pipelined, so these statements take one round trip.
+      const [, rows] = await Promise.all([
+        executeCommand(client, buildBeginSql(userId)),
         executeStatement(client, sql, parameters),
-        executeStatement(client, 'COMMIT'),
+        executeCommand(client, 'COMMIT'),
       ]);
       return rows;
     });

@@ -1,27 +1,11 @@
 import { promisify } from 'node:util';
-import { applyDecorators, Dependencies, Injectable, SetMetadata } from '@nestjs/common';
-import { Reflector } from '@nestjs/core';
+import { applyDecorators, UseGuards } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import multer from 'multer';
 import { ApiException, InvalidFieldException } from '../errors/api-exceptions';
 import { ErrorCode } from '../errors/error-code';
 
-const UPLOAD_LIMIT_KEY = Symbol('uploadLimitMb');
 const BYTES_PER_MB = 1024 * 1024;
-
-/** Accepts one multipart part named `file`. Read it with Nest's `UploadedFile()`. */
-export const FileUpload = ({ limitMb }) =>
-  applyDecorators(
-    SetMetadata(UPLOAD_LIMIT_KEY, limitMb),
-    ApiConsumes('multipart/form-data'),
-    ApiBody({
-      schema: {
-        type: 'object',
-        required: ['file'],
-        properties: { file: { type: 'string', format: 'binary' } },
-      },
-    }),
-  );
 
 const createMissingFileException = (message) =>
   new InvalidFieldException({ field: 'file', message, reason: 'Choose a file to upload.' });
@@ -39,32 +23,33 @@ function convertUploadError(error, limitMb) {
 }
 
 /**
- * Registered globally ahead of TransactionInterceptor, so that a slow upload holds no database
- * connection. Nest's route-level FileInterceptor would run inside the transaction.
+ * A route's guard runs after authentication and before TransactionInterceptor, so a slow upload
+ * holds no database connection. Nest's FileInterceptor would run inside the transaction.
  */
-@Injectable()
-@Dependencies(Reflector)
-export class FileUploadInterceptor {
-  constructor(reflector) {
-    this.reflector = reflector;
-  }
-
-  async intercept(context, next) {
-    const limitMb = this.reflector.get(UPLOAD_LIMIT_KEY, context.getHandler());
-    if (limitMb) {
-      await this.receiveFile(context.switchToHttp(), limitMb);
-    }
-    return next.handle();
-  }
-
-  async receiveFile(httpContext, limitMb) {
-    const request = httpContext.getRequest();
+const createUploadGuard = (limitMb) => ({
+  async canActivate(context) {
+    const [request, response] = context.getArgs();
     const upload = multer({ limits: { fileSize: limitMb * BYTES_PER_MB, files: 1, fields: 0 } });
-    await promisify(upload.single('file'))(request, httpContext.getResponse()).catch((error) => {
+    await promisify(upload.single('file'))(request, response).catch((error) => {
       throw convertUploadError(error, limitMb);
     });
     if (!request.file) {
       throw createMissingFileException('The request has no multipart part named file');
     }
-  }
-}
+    return true;
+  },
+});
+
+/** Accepts one multipart part named `file`. Read it with Nest's `UploadedFile()`. */
+export const FileUpload = ({ limitMb }) =>
+  applyDecorators(
+    UseGuards(createUploadGuard(limitMb)),
+    ApiConsumes('multipart/form-data'),
+    ApiBody({
+      schema: {
+        type: 'object',
+        required: ['file'],
+        properties: { file: { type: 'string', format: 'binary' } },
+      },
+    }),
+  );
