@@ -15,6 +15,7 @@ export function usePrivacyForm(savedProperty) {
   const navigation = useAppNavigation();
   const savePrivacy = usePrivacySave(savedProperty.id);
   const form = useForm({
+    mode: 'onChange',
     values: { brief: savedProperty.brief },
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });

@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { showToast } from '../services/toasts';
 import {
   DEFAULT_DETAILS,
@@ -26,7 +27,12 @@ function buildInitialValues(property) {
 export function usePropertyForm(property, onSaved) {
   const [initialValues] = useState(() => buildInitialValues(property));
   const [initialErrors] = useState(() => (property ? listUncorrectedErrors(property) : []));
-  const form = useForm({ defaultValues: initialValues });
+  const form = useForm({
+    defaultValues: initialValues,
+    // Otherwise an error that the form opens with would stay until the first Save.
+    mode: initialErrors.length > 0 ? 'onChange' : 'onSubmit',
+  });
+  const scrollRef = useRef(null);
   const address = useAddressResolution(form);
   const saveProperty = usePropertySave(property);
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
@@ -39,7 +45,8 @@ export function usePropertyForm(property, onSaved) {
 
   const submitForm = useFormSubmit(form, async () => {
     if (!(await address.confirmLocation())) {
-      form.setFocus('addressLine');
+      Keyboard.dismiss();
+      scrollRef.current?.scrollTo({ y: 0 });
       showToast('Check the county before you save.');
       return;
     }
@@ -48,5 +55,12 @@ export function usePropertyForm(property, onSaved) {
     onSaved(propertyId);
   });
 
-  return { form, address, hasPrivacyField: 'privacy' in initialValues, allowLeaving, submitForm };
+  return {
+    form,
+    address,
+    scrollRef,
+    hasPrivacyField: 'privacy' in initialValues,
+    allowLeaving,
+    submitForm,
+  };
 }

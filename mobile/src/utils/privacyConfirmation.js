@@ -17,8 +17,8 @@ export function buildPrivacyConfirmation({ savedSettings, settings, isFreshCopy 
     settings.locationPrecision === LocationPrecision.TOWN;
 
   const bulletPoints = [
-    isFreshCopy &&
-      'This search closes, along with its open pitches. You get a private copy as a draft, to publish when you’re ready.',
+    isFreshCopy && 'This search closes, along with its open pitches.',
+    isFreshCopy && 'You get a private copy as a draft, to publish when you’re ready.',
     addedNames && isFreshCopy && `${addedNames} won’t see the copy.`,
     addedNames &&
       !isFreshCopy &&

@@ -1,17 +1,10 @@
-import { getErrorReason } from '../../utils/errors';
 import { PropertyCardView } from '../property/PropertyCardView';
-import { CardListSkeleton, Column, Icon, Notice, Row, Text } from '../ui';
+import { CardListSkeleton, Column, Icon, Row, Text } from '../ui';
+import { LoadErrorNotice } from './LoadErrorNotice';
 
 function PreviewContent({ query, children }) {
   if (query.error) {
-    return (
-      <Notice
-        icon="cloud-offline-outline"
-        title="We couldn’t load the preview"
-        message={getErrorReason(query.error)}
-        action={{ label: 'Retry', onPress: query.refetch }}
-      />
-    );
+    return <LoadErrorNotice title="We couldn’t load the preview" query={query} />;
   }
   return query.data ? (
     <PropertyCardView card={query.data}>{children}</PropertyCardView>

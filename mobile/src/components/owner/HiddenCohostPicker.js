@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useCohostNameSearch } from '../../hooks/useCohostNameSearch';
-import { getErrorReason } from '../../utils/errors';
 import { formatTownSummary } from '../../utils/formatCohost';
 import { SearchBox } from '../form';
 import {
@@ -11,10 +10,10 @@ import {
   Column,
   ListCard,
   ListRow,
-  Notice,
   Text,
   ToggleRow,
 } from '../ui';
+import { LoadErrorNotice } from './LoadErrorNotice';
 
 export const LaterCohostsToggle = ({ settings, onChange }) => (
   <ToggleRow
@@ -27,14 +26,7 @@ export const LaterCohostsToggle = ({ settings, onChange }) => (
 
 function SearchResults({ query, settings, onChange, onSelect }) {
   if (query.error) {
-    return (
-      <Notice
-        tone="warning"
-        title="We couldn’t load co-hosts"
-        message={getErrorReason(query.error)}
-        action={{ label: 'Retry', onPress: query.refetch }}
-      />
-    );
+    return <LoadErrorNotice title="We couldn’t load co-hosts" query={query} />;
   }
   if (!query.data) {
     return <CardListSkeleton cardCount={2} />;

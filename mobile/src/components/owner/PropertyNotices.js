@@ -25,7 +25,7 @@ export function UnsentChangesNotice({ property, waitingMessage }) {
         icon="alert-circle"
         title="A change wasn’t saved"
         message={refusedItem.error.reason}
-        action={{ label: 'Fix it', onPress: openCorrection }}
+        action={{ label: 'Review and fix', onPress: openCorrection }}
       />
     );
   }

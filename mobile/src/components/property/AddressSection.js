@@ -42,7 +42,7 @@ function ResolvedLocation({ form, address }) {
         tone={isInRegion && !notice ? 'brand' : 'warning'}
         icon="location"
         title={isInRegion ? formatTownAndCounty({ townName, county }) : townName}
-        message={notice}
+        message={notice ?? (county === ANOTHER_COUNTY && 'We cover only part of this ZIP code.')}
       />
       {countyOptions.length > 1 && (
         <CountyField

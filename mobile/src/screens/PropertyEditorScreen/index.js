@@ -38,7 +38,7 @@ function PropertyForm({ property, returnsOnSave }) {
         <Button label="Save" isLoading={form.formState.isSubmitting} onPress={editor.submitForm} />
       }
     >
-      <ScrollBody gap="xxxl">
+      <ScrollBody ref={editor.scrollRef} gap="xxxl">
         {refusedItem && (
           <Notice
             tone="danger"

@@ -11,7 +11,7 @@ function PhotoManager({ propertyQuery }) {
   const { photos, onAdd, onReorder, onRemove } = usePropertyPhotos(propertyQuery.data);
   const audienceText = propertyQuery.data.isPrivate
     ? 'Only a co-host you reveal this property to sees them.'
-    : 'Co-hosts see them once you publish. We remove the location data from each one.';
+    : 'Co-hosts see them with your published search. We remove the location data from each one.';
   return (
     <Screen
       title={TITLE}

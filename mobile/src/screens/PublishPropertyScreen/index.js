@@ -15,16 +15,14 @@ import { canPublish, findPublishAction } from '../../utils/publication';
 function PublishFooter({ property, isPreviewCurrent }) {
   const isOnline = useIsOnline();
   const publication = usePublication(property.id);
+  const isEnabled = isOnline && isPreviewCurrent && canPublish(property);
   return (
     <>
-      <Caption align="center">
-        {isOnline
-          ? 'Approved co-hosts will see this card and can pitch you.'
-          : 'Publishing needs a connection.'}
-      </Caption>
+      {!isOnline && <Caption align="center">Publishing needs a connection.</Caption>}
+      {isEnabled && <Caption align="center">Approved co-hosts will see this card.</Caption>}
       <Button
         label={PROPERTY_ACTION_LABELS[findPublishAction(property).action]}
-        isDisabled={!isOnline || !isPreviewCurrent || !canPublish(property)}
+        isDisabled={!isEnabled}
         isLoading={publication.isPending}
         onPress={publication.mutate}
       />
