@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+import { api, setIsOnline } from '../support/appHarness';
+import { buildCohostSummary } from '../support/fixtures';
+import { fillField, pressButton, pressControl, pressDialogButton } from '../support/userActions';
+import { buildFieldRefusal, buildProperty, buildSeekingProperty } from './propertyFixtures';
+import { listBodies, openProperty, serveProperties } from './propertyHarness';
+
+const PRIVACY_ROUTE = 'PATCH /properties/{id}/privacy';
+
+async function turnOnPrivateSearch(property) {
+  await openProperty(property, '/privacy');
+  await pressControl('switch', 'Private search');
+}
+
+async function searchCohosts(searchText) {
+  await openProperty(buildSeekingProperty(), '/privacy');
+  await pressButton('Add a co-host to hide from');
+  await fillField('Business name', searchText);
+}
+
+describe('the privacy screen', () => {
+  it('previews the masked card before saving', async () => {
+    await turnOnPrivateSearch(buildProperty());
+
+    expect(screen.getByText('Premium 4-bedroom')).toBeOnTheScreen();
+    expect(listBodies(PRIVACY_ROUTE)).toEqual([]);
+  });
+
+  it('says that it needs a connection', async () => {
+    await turnOnPrivateSearch(buildProperty());
+
+    await setIsOnline(false);
+
+    expect(screen.getByText(/Privacy changes need a connection/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('hides a co-host found by name, after saying what that ends', async () => {
+    const cohost = buildCohostSummary({ businessName: 'Summit View' });
+    api.respond('GET /cohosts', ({ params }) => ({
+      items: params.query === 'summit' ? [cohost] : [],
+    }));
+    await searchCohosts(' summit ');
+    await pressButton('Hide from Summit View');
+
+    await pressButton('Save');
+    await screen.findByText(/Any pitch, reveal or contact sharing with Summit View ends/);
+    await pressDialogButton('Save changes');
+
+    expect(listBodies(PRIVACY_ROUTE)).toEqual([{ hiddenCohostIds: [cohost.id] }]);
+  });
+
+  it('hides the property from co-hosts who join later', async () => {
+    await openProperty(buildSeekingProperty(), '/privacy');
+
+    await pressControl('switch', 'Hide from co-hosts who join later');
+    await pressButton('Save');
+
+    expect(listBodies(PRIVACY_ROUTE)).toEqual([{ isHiddenFromNewCohosts: true }]);
+  });
+
+  it('marks identifying text, then saves the corrected brief with the settings', async () => {
+    const property = buildProperty({ brief: 'Help Dana with turnovers.' });
+    await turnOnPrivateSearch(property);
+    api.refuse(PRIVACY_ROUTE, buildFieldRefusal('brief', 'Take your name out.', ['Dana']));
+    await pressButton('Save');
+    expect(screen.getByText('Dana')).toHaveStyle({ textDecorationLine: 'underline' });
+    serveProperties(property);
+
+    await fillField('Brief', 'Help with turnovers.');
+    await pressButton('Save');
+
+    const patches = api.requests.filter(({ route }) => route.startsWith('PATCH'));
+    expect(patches.slice(1).map(({ body }) => body)).toEqual([
+      { brief: 'Help with turnovers.' },
+      { isPrivate: true },
+    ]);
+  });
+
+  it('opens a fresh draft copy when a published property becomes private', async () => {
+    await turnOnPrivateSearch(buildSeekingProperty());
+
+    await pressButton('Save');
+    await pressDialogButton('Close and copy');
+
+    expect(listBodies('POST /properties/{id}/private-copy')).toEqual([{}]);
+    expect(await screen.findByText('Private search is on')).toBeOnTheScreen();
+    expect(screen.getByText('Draft')).toBeOnTheScreen();
+  });
+
+  it('keeps the search when the owner declines the fresh copy', async () => {
+    await turnOnPrivateSearch(buildSeekingProperty());
+
+    await pressControl('radio', 'Keep this search');
+    await pressButton('Save');
+
+    expect(listBodies(PRIVACY_ROUTE)).toEqual([{ isPrivate: true }]);
+  });
+});
