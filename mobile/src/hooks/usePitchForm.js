@@ -13,7 +13,7 @@ import { buildPitchDraftKey, useUnsentPitch } from './useUnsentPitch';
 export function usePitchForm({ lead, profile }) {
   const outbox = useOutbox();
   const submitPitch = useQueuedWrite('createPitch');
-  const { draft, refusedItem } = useUnsentPitch(lead.propertyId);
+  const { draft, setDraft, refusedItem } = useUnsentPitch(lead.propertyId);
   const [isSending, setIsSending] = useState(false);
   const { form, clearDraft } = useDraftForm(
     buildPitchDraftKey(lead.propertyId),
@@ -53,7 +53,8 @@ export function usePitchForm({ lead, profile }) {
   async function sendPitch(values) {
     setIsSending(true);
     try {
-      // The draft holds the text between the old item and the new one.
+      // A second refusal leaves nothing in the outbox, so the draft must hold the text.
+      setDraft(values);
       await discardRefusedItem();
       const outcome = await submitPitch({ lead, values });
       clearDraft();

@@ -167,6 +167,17 @@ describe('a reminder', () => {
     expect(screen.getByText('Due yesterday, 9:00 AM')).toBeOnTheScreen();
   });
 
+  it('is found on a later page of reminders', async () => {
+    api.respond('GET /leads/reminders', ({ params }) => ({
+      items: [buildLead({ remindAt: getMorning(params.cursor ? -1 : -2) })],
+      nextCursor: params.cursor ? null : 'cursor-1',
+    }));
+
+    await launchApp({ user: buildCohostUser(), path: '/leads' });
+
+    expect(screen.getAllByRole('button', { name: 'Done' })).toHaveLength(2);
+  });
+
   it('falls due on an open desk without a connection', async () => {
     await launchWithLeads([buildLead()]);
     await setIsOnline(false);

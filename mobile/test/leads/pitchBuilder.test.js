@@ -150,6 +150,19 @@ describe('a pitch written offline', () => {
     expect(listRequestBodies(ROUTE)).toMatchObject([{ body: 'My own words.' }]);
   });
 
+  it('stays on the device when it is resent unchanged and refused again', async () => {
+    await queuePitch('Call 570-555-0142');
+    api.refuse(ROUTE, CONTACT_REFUSAL);
+    await setIsOnline(true);
+
+    await pressButton('Fix your pitch');
+    await pressButton('Send pitch');
+    await pressButton('Close');
+    await pressButton('Continue pitch');
+
+    expect(getText()).toBe('Call 570-555-0142');
+  });
+
   it('is replaced by its correction after a later refusal', async () => {
     await queuePitch('Call 570-555-0142');
     api.refuse(ROUTE, CONTACT_REFUSAL);
