@@ -1,0 +1,5 @@
+import { defineStyles } from '../../theme';
+
+export const useStyles = defineStyles(({ spacing }) => ({
+  row: { paddingVertical: spacing.md },
+}));
