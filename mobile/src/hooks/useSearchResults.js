@@ -1,10 +1,9 @@
-import { ProfileStatus } from '../generated/api-enums';
 import { SearchTarget, useSearchStore } from '../stores/searchStore';
 import { formatCount } from '../utils/formatText';
 import { findLocationCounts, formatCohostCount, formatOwnerCount } from '../utils/locationCounts';
 import { useCards } from './useCards';
 import { useCohosts } from './useCohosts';
-import { useCurrentUser } from './useCurrentUser';
+import { useIsApprovedCohost } from './useIsApprovedCohost';
 import { useTownDirectory } from './useTowns';
 
 export const ResultType = { COHOSTS: 'cohosts', CARDS: 'cards', OWNER_COUNT: 'ownerCount' };
@@ -27,7 +26,7 @@ export function useSearchResults() {
   const { target, location, filters } = useSearchStore();
   const { services } = filters;
   const isSeekingOwners = target === SearchTarget.OWNERS;
-  const canSeeCards = useCurrentUser()?.cohostStatus === ProfileStatus.APPROVED;
+  const canSeeCards = useIsApprovedCohost();
 
   const cohostsQuery = useCohosts({ ...location, ...filters }, { enabled: !isSeekingOwners });
   const cardsQuery = useCards(
