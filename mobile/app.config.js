@@ -68,6 +68,9 @@ module.exports = ({ config }) => {
       bundleIdentifier: APPLICATION_ID,
       usesAppleSignIn: true,
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
       associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     },
     android: {

@@ -12,6 +12,6 @@ export const REPORT_CATEGORY_LABELS = {
   [ReportCategory.SCAM]: 'Scam or fraud',
   [ReportCategory.HARASSMENT]: 'Harassment',
   [ReportCategory.MISLEADING]: 'False or misleading',
-  [ReportCategory.PRIVACY]: 'Exposes private details',
+  [ReportCategory.PRIVACY]: 'Privacy violation',
   [ReportCategory.OTHER]: 'Something else',
 };

@@ -8,7 +8,7 @@ import { useCurrentUser } from './useCurrentUser';
 import { useOnlineMutation } from './useOnlineMutation';
 
 const BLOCK_COHOST_EFFECTS = [
-  'They stop seeing all of your properties.',
+  'They won’t see any of your properties.',
   'Their pitches close, and any reveal or contact sharing ends.',
   'All your conversations with them end at once, so they may guess that those properties share an owner.',
 ];

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Button } from '../../src/components/ui';
 import { api, launchApp, pushService, readDeviceStorage, setIsOnline } from '../support/appHarness';
 import { buildCohostUser, buildFixture, buildOwner } from '../support/fixtures';
 import { fillField, pressButton, pressControl, pressDialogButton } from '../support/userActions';
@@ -38,6 +39,23 @@ describe('the Account tab', () => {
     await pressControl('radio', 'Dark');
 
     expect(await readDeviceStorage()).toMatch(/appearanceMode\W+dark/);
+  });
+});
+
+describe('platform sign-in', () => {
+  it('shows no error when the user cancels', async () => {
+    const Buttons = ({ onSignIn }) => (
+      <Button label="Provider" onPress={() => onSignIn(async () => null)} />
+    );
+    await launchApp({
+      path: '/sign-in',
+      services: { platformSignIn: { isAvailable: true, Buttons } },
+    });
+
+    await pressButton('Provider');
+
+    expect(api.listRequests('POST /auth/platform')).toEqual([]);
+    expect(screen.queryByText(/went wrong/)).toBeNull();
   });
 });
 

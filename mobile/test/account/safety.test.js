@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { buildCohost } from '../discovery/discoveryFixtures';
 import { api, launchApp, setIsOnline } from '../support/appHarness';
-import { buildOwner } from '../support/fixtures';
+import { buildCard, buildCohostUser, buildOwner } from '../support/fixtures';
 import { fillField, pressButton, pressControl, pressDialogButton } from '../support/userActions';
 
 describe('reporting', () => {
@@ -58,6 +58,18 @@ describe('blocking', () => {
     await pressButton(/^Block /);
 
     expect(screen.getByText(/All your conversations with them end at once/)).toBeOnTheScreen();
+  });
+
+  it('sends only the property id when a co-host blocks an owner', async () => {
+    const card = buildCard();
+    api.respond('GET /property-cards/{propertyId}', card);
+    await launchApp({ user: buildCohostUser(), path: `/cards/${card.propertyId}` });
+    await pressButton('More options');
+
+    await pressButton(/^Block /);
+    await pressDialogButton('Block');
+
+    expect(api.listRequests('POST /blocks')[0].body).toEqual({ propertyId: card.propertyId });
   });
 
   it('is not queued offline', async () => {

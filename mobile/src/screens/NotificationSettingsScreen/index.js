@@ -22,7 +22,7 @@ const SHARED_TOGGLES = [
     kind: NotificationKind.DECISION,
     icon: 'shield-checkmark-outline',
     title: 'Team decisions',
-    subtitle: 'On profiles, claims, reviews and reports',
+    subtitle: 'Approvals, reports and warnings',
   },
 ];
 const COHOST_TOGGLES = [
@@ -36,7 +36,7 @@ const COHOST_TOGGLES = [
     kind: NotificationKind.LEAD,
     icon: 'home-outline',
     title: 'New leads',
-    subtitle: 'When an owner in your towns needs you',
+    subtitle: 'Owners looking in your towns',
   },
   {
     kind: NotificationKind.REMINDER,

@@ -25,7 +25,7 @@ export function TeamNotices() {
   return (
     <Card>
       <Text variant="heading" role="heading" aria-level={2}>
-        From the Pinekey team
+        Updates for you
       </Text>
       {notices.map(({ id, title, body, propertyId }) => (
         <Notice
