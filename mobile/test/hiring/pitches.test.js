@@ -7,7 +7,7 @@ import {
   setIsOnline,
 } from '../support/appHarness';
 import { buildCohostSummary, buildFixture, buildOwner } from '../support/fixtures';
-import { pressButton, pressControl, pressDialogButton } from '../support/userActions';
+import { fillField, pressButton, pressControl, pressDialogButton } from '../support/userActions';
 import { buildFlatPitch, buildReceivedPitch } from './hiringFixtures';
 
 const LIST_ROUTE = 'GET /properties/{id}/pitches';
@@ -196,13 +196,15 @@ describe('pitch comparison', () => {
     ]);
   });
 
-  it('offers to add the revenue that an estimate lacks', async () => {
+  it('saves the revenue that an estimate lacks', async () => {
     const pitch = buildReceivedPitch({ estimatedYearlyCost: null, missingCostInput: 'revenue' });
-
     await comparePitches([pitch, buildFlatPitch()], { revenue12m: null });
 
-    expect(screen.getByRole('button', { name: 'Add revenue' })).toBeOnTheScreen();
-    expect(screen.queryByText(/\$0/)).toBeNull();
+    await pressButton('Add revenue');
+    await fillField('Revenue in the last 12 months', '$64,000');
+    await pressButton('Save');
+
+    expect(api.listRequests('PATCH /properties/{id}')[0].body).toEqual({ revenue12m: 64_000 });
   });
 
   it('marks each compared pitch as read once', async () => {

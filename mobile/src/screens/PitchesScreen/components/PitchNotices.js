@@ -1,16 +1,17 @@
+import { useState } from 'react';
 import { Caption, Icon, Notice, Row } from '../../../components/ui';
 import { RouteName } from '../../../constants/routeNames';
 import { CostInput } from '../../../generated/api-enums';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { formatMoney } from '../../../utils/formatText';
+import { RevenueSheet } from './RevenueSheet';
 
 /** What stops the owner from accepting or pricing `openPitches`, each with its fix. */
 export function PitchNotices({ property, openPitches }) {
   const navigation = useAppNavigation();
-  const buildAction = (label, routeName) => ({
-    label,
-    onPress: () => navigation.navigate(routeName, { propertyId: property.id }),
-  });
+  const [isRevenueSheetOpen, setIsRevenueSheetOpen] = useState(false);
+  const openPreview = () =>
+    navigation.navigate(RouteName.PUBLISH_PROPERTY, { propertyId: property.id });
 
   return (
     <>
@@ -20,7 +21,7 @@ export function PitchNotices({ property, openPitches }) {
           icon="pause-circle"
           title="Your search is paused"
           message="You can still chat and decline. Resume it to accept a pitch."
-          action={buildAction('Resume search', RouteName.PUBLISH_PROPERTY)}
+          action={{ label: 'Resume search', onPress: openPreview }}
         />
       )}
       {openPitches.some((pitch) => pitch.missingCostInput === CostInput.REVENUE) && (
@@ -28,10 +29,15 @@ export function PitchNotices({ property, openPitches }) {
           tone="brand"
           icon="calculator"
           title="See what a percentage would cost"
-          message="Add your yearly revenue, or your best guess. Your card shows only a $10k range."
-          action={buildAction('Add revenue', RouteName.PROPERTY_EDITOR)}
+          message="We need your yearly revenue to turn a percentage into dollars."
+          action={{ label: 'Add revenue', onPress: () => setIsRevenueSheetOpen(true) }}
         />
       )}
+      <RevenueSheet
+        property={property}
+        isOpen={isRevenueSheetOpen}
+        onClose={() => setIsRevenueSheetOpen(false)}
+      />
     </>
   );
 }
