@@ -34,7 +34,7 @@ export const SERVICE_OPTIONS = toOptions(SERVICE_LABELS, {
 });
 
 export const FEE_MODEL_LABELS = {
-  [FeeModel.PERCENT]: 'Percentage',
+  [FeeModel.PERCENT]: 'Percent',
   [FeeModel.FLAT]: 'Monthly',
   [FeeModel.HOURLY]: 'Hourly',
 };
