@@ -8,11 +8,11 @@ const getQueuedFile = (fileName) => new File(getQueueDirectory(), fileName);
 /** Returns what FormData needs to upload the file at `uri`. */
 export const createFilePart = async ({ uri, name, type }) => ({ uri, name, type });
 
-/** Copies a JPEG out of the cache directory, which the system may clear. Returns its file name. */
+/** Moves a JPEG out of the cache directory, which the system may clear. Returns its file name. */
 export async function saveQueuedFile(uri) {
   const fileName = `${randomUUID()}.jpg`;
   getQueueDirectory().create({ idempotent: true });
-  await new File(uri).copy(getQueuedFile(fileName));
+  await new File(uri).move(getQueuedFile(fileName));
   return fileName;
 }
 
@@ -26,9 +26,13 @@ export async function createQueuedFilePart(fileName) {
   return createFilePart({ uri: file.uri, name: fileName, type: 'image/jpeg' });
 }
 
-export async function deleteQueuedFile(fileName) {
-  const file = getQueuedFile(fileName);
+function deleteFile(file) {
   if (file.exists) {
     file.delete();
   }
 }
+
+export const deleteQueuedFile = async (fileName) => deleteFile(getQueuedFile(fileName));
+
+/** Deletes the copy that the picker made in the cache directory, not the user's original. */
+export const deletePickedFile = (uri) => deleteFile(new File(uri));

@@ -35,3 +35,5 @@ export async function deleteQueuedFile(fileName) {
   const cache = await openQueueCache();
   await cache.delete(getCacheKey(fileName));
 }
+
+export const deletePickedFile = (uri) => URL.revokeObjectURL(uri);

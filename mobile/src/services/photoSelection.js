@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 import { compressPhoto, pickPhotoAssets, requestPhotoPermission } from '../platform/photoLibrary';
+import { deletePickedFile } from '../platform/uploadFiles';
 import { requestConfirmation } from '../stores/dialogStore';
 import { formatCount } from '../utils/formatText';
 import { showErrorToast } from './toasts';
@@ -46,5 +47,7 @@ export async function selectPhotos(maxCount) {
   if (assets.length > maxCount) {
     showErrorToast({ reason: `There was room for ${formatCount(maxCount, 'more photo')} only.` });
   }
-  return compressAssets(assets.slice(0, maxCount));
+  const photos = await compressAssets(assets.slice(0, maxCount));
+  assets.forEach((asset) => deletePickedFile(asset.uri));
+  return photos;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { TOWNS } from '../../src/utils/region';
 import { api, readDeviceStorage, waitUntilStored } from '../support/appHarness';
+import { storedFileUris } from '../support/fileSystemMock';
 import { fillField, pressButton, pressControl, pressDialogButton } from '../support/userActions';
 import {
   buildProfile,
@@ -130,6 +131,16 @@ describe('the insurance step', () => {
     await pressButton('Preview profile');
 
     expect(screen.getByRole('alert', { name: 'Choose a date.' })).toBeOnTheScreen();
+  });
+
+  it('deletes the certificate’s files after its upload', async () => {
+    await launchStep('insurance');
+    stubPickedPhoto();
+
+    await pressButton(/Add certificate/);
+
+    expect(api.listRequests(UPLOAD_ROUTE)).toHaveLength(1);
+    expect(storedFileUris.size).toBe(0);
   });
 
   it('keeps the certificate and its URL off the device', async () => {

@@ -1,5 +1,6 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { api, launchApp } from '../support/appHarness';
+import { storedFileUris } from '../support/fileSystemMock';
 import { buildCohostSummary, buildCohostUser, buildFixture } from '../support/fixtures';
 
 export const GET_ROUTE = 'GET /me/cohost-profile';
@@ -63,7 +64,8 @@ export const listUpdateBodies = () => api.listRequests(UPDATE_ROUTE).map(({ body
 export const refuseField = (field) =>
   api.refuse(UPDATE_ROUTE, { fieldErrors: [{ field, reason: CONTACT_REASON }] });
 
-export const stubPickedPhoto = () =>
-  launchImageLibraryAsync.mockResolvedValueOnce({
-    assets: [{ uri: 'file:///cache/photo.jpg', width: 800, height: 600 }],
-  });
+export function stubPickedPhoto() {
+  const uri = 'file:///cache/photo.jpg';
+  storedFileUris.add(uri);
+  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri, width: 800, height: 600 }] });
+}

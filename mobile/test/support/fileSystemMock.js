@@ -22,7 +22,8 @@ export class File {
     return storedFileUris.has(this.uri);
   }
 
-  async copy(destination) {
+  async move(destination) {
+    storedFileUris.delete(this.uri);
     storedFileUris.add(destination.uri);
   }
 
