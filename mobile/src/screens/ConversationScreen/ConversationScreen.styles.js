@@ -9,13 +9,7 @@ export const useStyles = defineStyles(({ colors, radius, sizes, spacing, typogra
   header: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
   headerLink: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 
-  panel: {
-    flexGrow: 0,
-    flexShrink: 0,
-    maxHeight: '44%',
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
+  panel: { flexGrow: 0, flexShrink: 0, maxHeight: '44%' },
   panelContent: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
   panelRow: { minHeight: sizes.touchTarget },
   panelAction: { maxWidth: '50%' },

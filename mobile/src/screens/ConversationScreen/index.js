@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hasUsableData, QueryContent, Screen } from '../../components/layout';
+import { Divider } from '../../components/ui';
 import { useConversation } from '../../hooks/useConversation';
 import { useDisclosures } from '../../hooks/useDisclosures';
 import { useMessages } from '../../hooks/useMessages';
@@ -41,6 +42,7 @@ function ConversationView({ conversationId }) {
               {conversation && (
                 <SharingPanel conversation={conversation} contact={disclosures?.contact} />
               )}
+              <Divider />
               <MessageList conversation={summary} history={history} />
               <ConversationFooter conversation={summary} />
             </>

@@ -1,25 +1,24 @@
-import { DefinitionList } from '../../../components/pitch/DefinitionList';
 import { PitchActions } from '../../../components/pitch/PitchActions';
+import { PitchTerms } from '../../../components/pitch/PitchTerms';
 import { Badge, BadgeRow, Card, Divider, Row, Text } from '../../../components/ui';
 import { PITCH_OUTCOME_BADGES } from '../../../constants/labels';
 import { usePitchReadReceipts } from '../../../hooks/useReceivedPitches';
-import { listPitchTerms } from '../../../utils/formatPitch';
+import { formatFee } from '../../../utils/formatCohost';
 import { useStyles } from '../ConversationScreen.styles';
 
 export function PitchMessage({ pitch, conversation }) {
   const styles = useStyles();
-  const [feeTerm, ...otherTerms] = listPitchTerms(pitch);
   usePitchReadReceipts([pitch]);
 
   return (
     <Card style={styles.card}>
       <Row justify="space-between" isWrapping>
         <Badge label="Pitch" tone="brand" />
-        <Text variant="heading">{feeTerm.value}</Text>
+        <Text variant="heading">{formatFee(pitch)}</Text>
       </Row>
       {pitch.body !== '' && <Text selectable>{pitch.body}</Text>}
       <Divider />
-      <DefinitionList entries={otherTerms} />
+      <PitchTerms pitch={pitch} includesFee={false} />
       {!pitch.isOpen && (
         <BadgeRow>
           <Badge {...PITCH_OUTCOME_BADGES[pitch.status]} />
