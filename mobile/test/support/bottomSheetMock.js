@@ -1,5 +1,6 @@
 // The library's own mock renders a sheet's content even while the sheet is closed.
 import { useImperativeHandle, useState } from 'react';
+import { View } from 'react-native';
 
 export { TextInput as BottomSheetTextInput, View as BottomSheetScrollView } from 'react-native';
 
@@ -11,5 +12,5 @@ export function BottomSheetModal({ ref, children }) {
     present: () => setIsPresented(true),
     dismiss: () => setIsPresented(false),
   }));
-  return isPresented ? children : null;
+  return isPresented ? <View>{children}</View> : null;
 }
