@@ -1,0 +1,188 @@
+import { screen } from '@testing-library/react-native';
+import {
+  api,
+  emitServerEvent,
+  launchApp,
+  readDeviceStorage,
+  relaunchApp,
+  runAndSettle,
+  setIsOnline,
+  socketServer,
+  waitUntilStored,
+} from '../support/appHarness';
+import { buildCohostUser, buildOwner } from '../support/fixtures';
+import { fillField, pressButton, pressControl, pressDialogButton } from '../support/userActions';
+import {
+  CONVERSATION_IDS,
+  CONVERSATION_PATH,
+  listReceivedPayloads,
+  listStoredBodies,
+  openConversation,
+  sendText,
+  serveConversation,
+} from './conversationFixtures';
+
+const TEXT = 'Could we talk Tuesday?';
+
+describe('sending a message', () => {
+  beforeEach(() => openConversation());
+
+  it('acceptance check 12: shows as queued offline and is delivered after reconnect', async () => {
+    await setIsOnline(false);
+    await sendText(TEXT);
+    expect(screen.getByText('Queued')).toBeOnTheScreen();
+
+    await setIsOnline(true);
+
+    expect(await screen.findByText('Sent')).toBeOnTheScreen();
+    expect(screen.getAllByText(TEXT)).toHaveLength(1);
+    expect(listStoredBodies()).toEqual([TEXT]);
+  });
+
+  it('delivers queued messages in order after a restart', async () => {
+    await setIsOnline(false);
+    await sendText('First');
+    await sendText('Second');
+
+    await relaunchApp({ path: CONVERSATION_PATH });
+    await setIsOnline(true);
+
+    expect(listStoredBodies()).toEqual(['First', 'Second']);
+  });
+
+  it('repeats the client id when the ack is lost', async () => {
+    socketServer.isDroppingAcks = true;
+    await sendText(TEXT);
+    socketServer.isDroppingAcks = false;
+
+    await setIsOnline(false);
+    await setIsOnline(true);
+
+    expect(listReceivedPayloads('message:send')).toHaveLength(2);
+    expect(listStoredBodies()).toEqual([TEXT]);
+  });
+
+  it('replaces the pending message with an echo that precedes the ack', async () => {
+    socketServer.isDroppingAcks = true;
+    await sendText(TEXT);
+
+    await emitServerEvent('message:new', socketServer.messages[0]);
+
+    expect(screen.getAllByText(TEXT)).toHaveLength(1);
+    expect(screen.getByText('Sent')).toBeOnTheScreen();
+  });
+
+  it('shows Read after the other party’s receipt', async () => {
+    const { conversationId } = CONVERSATION_IDS;
+    await sendText(TEXT);
+
+    await emitServerEvent('read', { conversationId, readerRole: 'cohost', sequence: 1 });
+
+    expect(screen.getByText('Read')).toBeOnTheScreen();
+  });
+
+  it('keeps a draft across a restart', async () => {
+    await fillField('Message', TEXT);
+
+    await relaunchApp({ path: CONVERSATION_PATH });
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(TEXT);
+  });
+
+  it('names the limit and disables Send for 4,001 characters', async () => {
+    await fillField('Message', '🌲'.repeat(4_001));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/4,000 characters.* 1 character over/);
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+});
+
+describe('a refused message', () => {
+  beforeEach(async () => {
+    await openConversation();
+    socketServer.refusal = { statusCode: 422, reason: 'This search has ended' };
+    await sendText('First');
+    socketServer.refusal = null;
+    await sendText('Second');
+  });
+
+  it('keeps its text, shows the reason and holds the next message', () => {
+    expect(screen.getByText('First')).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent('Not sent. This search has ended');
+    expect(screen.getByText('On hold')).toBeOnTheScreen();
+  });
+
+  it('is sent first on Retry', async () => {
+    await pressButton('Retry');
+
+    expect(listStoredBodies()).toEqual(['First', 'Second']);
+  });
+
+  it('releases the next message on Discard', async () => {
+    await pressButton('Discard');
+    await pressDialogButton('Discard');
+
+    expect(listStoredBodies()).toEqual(['Second']);
+  });
+});
+
+describe('an unsent message at the end of a session', () => {
+  const owner = buildOwner();
+
+  async function expireSession() {
+    socketServer.connectionRefusal = { code: 'SESSION_REQUIRED' };
+    await runAndSettle(() => socketServer.socket.connect());
+    socketServer.connectionRefusal = null;
+    await setIsOnline(true);
+  }
+
+  async function signInAs(user) {
+    api.respond('POST /auth/verify', { token: 'token-2', user });
+    api.respond('GET /me', user);
+    await relaunchApp({ path: '/account/outbox' });
+    await fillField('E-mail', user.email);
+    await pressButton('Send me a code');
+    await fillField('6-digit code', '123456');
+    await screen.findByRole('heading', { name: 'Waiting to send' });
+    await runAndSettle();
+  }
+
+  beforeEach(async () => {
+    serveConversation();
+    await launchApp({ user: owner, path: CONVERSATION_PATH });
+    await setIsOnline(false);
+    await sendText(TEXT);
+  });
+
+  it('is erased on sign-out, after a warning', async () => {
+    await pressButton('Go back');
+    await pressControl('tab', 'Account');
+
+    await pressButton('Sign out');
+    expect(screen.getByText(/deletes 1 unsent item/)).toBeOnTheScreen();
+    await pressDialogButton('Sign out');
+
+    // The visitor's cache write comes after any throttled write of the erased account.
+    await setIsOnline(true);
+    await waitUntilStored('cohosts');
+    expect(await readDeviceStorage()).not.toContain(owner.id);
+  });
+
+  it('is sent when the same account signs in after its session expired', async () => {
+    await expireSession();
+    expect(listStoredBodies()).toEqual([]);
+
+    await signInAs(owner);
+
+    expect(listStoredBodies()).toEqual([TEXT]);
+  });
+
+  it('is neither shown nor sent for a second account', async () => {
+    await expireSession();
+
+    await signInAs(buildCohostUser());
+
+    expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+    expect(listStoredBodies()).toEqual([]);
+  });
+});
