@@ -28,8 +28,8 @@ const toRequestBody = ({
 
 export function useUnclaimedPropertyForm(onSaved) {
   const form = useForm({ defaultValues: DEFAULT_DETAILS });
-  // The owner positions the map point after claiming the property.
-  const { movePoint, ...address } = useAddressResolution(form);
+  // The request has no map point and is never queued, so the map and offline fields stay hidden.
+  const { movePoint, isUnavailable, ...address } = useAddressResolution(form);
   const creation = useUnclaimedPropertyCreation();
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 

@@ -1,16 +1,20 @@
+import { StyleSheet } from 'react-native';
 import { formatPhoneNumber } from '../../utils/formatPhoneNumber';
-import { joinDetails } from '../../utils/formatText';
-import { Caption, Column, Text } from '../ui';
+import { Caption, Column, Row, Text } from '../ui';
 
 /** @param {{ label: string, account: import('../../generated/api-types').StaffAccountDto }} props */
 export function AccountSummary({ label, account: { name, email, phone } }) {
-  const contactDetails = joinDetails(email, phone && formatPhoneNumber(phone));
   return (
     <Column gap="none">
       <Text color="textSubtle">
         {label} <Text weight="bold">{name}</Text>
       </Text>
-      {contactDetails !== '' && <Caption selectable>{contactDetails}</Caption>}
+      <Row gap="sm" isWrapping style={styles.contactDetails}>
+        {Boolean(email) && <Caption selectable>{email}</Caption>}
+        {Boolean(phone) && <Caption selectable>{formatPhoneNumber(phone)}</Caption>}
+      </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ contactDetails: { rowGap: 0 } });

@@ -1,19 +1,22 @@
 import { View } from 'react-native';
 import { InsuranceStatus } from '../../generated/api-enums';
-import { ToggleRow } from '../ui';
+import { ListRow, ToggleRow } from '../ui';
 
 /** `unsavedFlags` and the argument of `onChange` hold only the VerificationDto flags that changed. */
 export function VerificationToggles({ profile, unsavedFlags = {}, isDisabled, onChange }) {
   const { insuranceStatus, verified, canVerifyInsurance, canVerifyRatings } = profile;
   return (
     <View>
-      <ToggleRow
-        title="Insurance verified"
-        subtitle={insuranceStatus === InsuranceStatus.NONE ? 'No current certificate' : undefined}
-        value={unsavedFlags.isInsuranceVerified ?? insuranceStatus === InsuranceStatus.VERIFIED}
-        isDisabled={isDisabled || !canVerifyInsurance}
-        onChange={(isOn) => onChange({ isInsuranceVerified: isOn })}
-      />
+      {insuranceStatus === InsuranceStatus.NONE ? (
+        <ListRow title="Insurance" subtitle="No current certificate to verify" />
+      ) : (
+        <ToggleRow
+          title="Insurance verified"
+          value={unsavedFlags.isInsuranceVerified ?? insuranceStatus === InsuranceStatus.VERIFIED}
+          isDisabled={isDisabled || !canVerifyInsurance}
+          onChange={(isOn) => onChange({ isInsuranceVerified: isOn })}
+        />
+      )}
       <ToggleRow
         title="Ratings checked"
         value={unsavedFlags.verified ?? verified}

@@ -20,7 +20,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useStaffCohosts } from '../../hooks/useStaffQueries';
 import { formatBusinessName } from '../../utils/describeStaffProfile';
-import { joinDetails } from '../../utils/formatText';
 
 const STATUS_OPTIONS = [
   { value: undefined, label: 'All' },
@@ -40,7 +39,8 @@ function CohostResult({ cohost }) {
         <Avatar name={name} />
         <Column gap="xxs" isFlexible>
           <Text variant="heading">{name}</Text>
-          <Caption>{joinDetails(cohost.account.name, cohost.account.email)}</Caption>
+          <Caption>{cohost.account.name}</Caption>
+          <Caption>{cohost.account.email}</Caption>
         </Column>
       </Row>
       <BadgeRow>

@@ -28,7 +28,7 @@ export function QueueCard({
         <Row>
           {leading}
           <Column gap="xxs" isFlexible>
-            <Row gap="sm" align="flex-start" justify="space-between">
+            <Row gap="xs" justify="space-between" isWrapping>
               <Text variant="heading">{title}</Text>
               <Badge {...age} />
             </Row>

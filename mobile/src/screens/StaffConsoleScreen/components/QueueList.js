@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { EmptyState, PagedList } from '../../../components/layout';
 import { RouteName } from '../../../constants/routeNames';
 import { QUEUE_LABELS, QueueName } from '../../../constants/staffLabels';
@@ -19,9 +20,19 @@ export function QueueList({ queueName, query }) {
   const navigation = useAppNavigation();
   const { openedId, openItem, toggleItem, hasUnseenVersion } = useOpenedItem(query.items[0]);
   const Item = ITEM_COMPONENT_BY_QUEUE[queueName];
+  const listRef = useRef(null);
+  const openedIndex = query.items.findIndex((item) => item.id === openedId);
+
+  // Collapsing a tall item above would otherwise push the opened one off the screen.
+  useEffect(() => {
+    if (openedIndex > 0) {
+      listRef.current.scrollToIndex({ index: openedIndex, animated: false });
+    }
+  }, [openedIndex]);
 
   return (
     <PagedList
+      ref={listRef}
       query={query}
       renderItem={(item) => (
         // The key keeps a recycled cell from carrying unsent state to another item.

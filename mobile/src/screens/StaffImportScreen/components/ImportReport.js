@@ -18,6 +18,8 @@ import {
 import { formatList, joinDetails } from '../../../utils/formatText';
 import { useStyles } from '../StaffImportScreen.styles';
 
+const PREVIEW_ROW_COUNT = 25;
+
 const BADGE_BY_ACTION = {
   [ImportAction.CREATE]: { label: 'New', tone: 'brand' },
   [ImportAction.UPDATE]: { label: 'Update', tone: 'warning' },
@@ -43,10 +45,14 @@ function ErrorList({ result: { errors, errorCount } }) {
   );
 }
 
-function PreviewList({ result: { previewRows, rowCount } }) {
+function PreviewList({ result }) {
   const styles = useStyles();
+  const previewRows = result.previewRows.slice(0, PREVIEW_ROW_COUNT);
   return (
-    <Section title="How we read it" description={formatTruncation(previewRows.length, rowCount)}>
+    <Section
+      title="How we read it"
+      description={formatTruncation(previewRows.length, result.rowCount)}
+    >
       <ListCard>
         {previewRows.map((row) => (
           <Column key={row.rowNumber} accessible gap="xxs" style={styles.row}>
