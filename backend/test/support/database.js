@@ -2,6 +2,7 @@ import { buildDatabaseUrl, createDatabaseIfMissing } from '../../dev/database-ad
 import { insertTableRow, toSnakeCase } from '../../dev/insert-row';
 import { APPLICATION_ROLE, createPool, runWithClient } from '../../src/database/connection-pool';
 import { executeStatement, executeTransaction } from '../../src/database/statements';
+import { resetDatabase } from './reset-database';
 
 const { TEST_TEMPLATE_DATABASE, JEST_WORKER_ID } = process.env;
 const DATABASE_NAME = `${TEST_TEMPLATE_DATABASE}_${JEST_WORKER_ID}`;
@@ -12,6 +13,7 @@ const pool = createPool({ connectionString: TEST_DATABASE_URL, max: 4 });
 
 export const createTestDatabase = () =>
   createDatabaseIfMissing(DATABASE_NAME, TEST_TEMPLATE_DATABASE);
+export const resetTestDatabase = () => resetDatabase(pool);
 export const closeTestDatabase = () => pool.end();
 
 /** Runs SQL with the login's own rights, to arrange or inspect rows. */
@@ -41,22 +43,4 @@ export async function updateRow(tableName, id, values) {
     id,
     ...Object.values(values),
   ]);
-}
-
-/** Restores the freshly migrated state. One statement, so foreign keys are checked at its end. */
-export async function resetTestDatabase() {
-  const tables = await queryAsAdmin(
-    `SELECT tablename FROM pg_tables
-     WHERE schemaname = 'public' AND tablename NOT IN ('pgmigrations', 'towns')`,
-  );
-  const deletions = tables.map(
-    ({ tablename }) => `delete_${tablename} AS (DELETE FROM ${tablename})`,
-  );
-  await queryAsAdmin(
-    `WITH ${deletions}
-     UPDATE towns
-     SET listing_count = NULL, avg_daily_rate = NULL, occupancy_pct = NULL, stats_source = NULL,
-         stats_as_of = NULL
-     WHERE stats_as_of IS NOT NULL`,
-  );
 }
