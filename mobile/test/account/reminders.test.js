@@ -52,16 +52,16 @@ describe('reminders on the device', () => {
   });
 
   it('ignores the server’s copy of a reminder that fired while the app was closed', async () => {
+    const earlierClock = jest
+      .spyOn(Date, 'now')
+      .mockImplementation(() => new Date().getTime() - MINUTE_MS);
     const serverCopy = await launchWithReminder();
     screen.unmount();
-    await advanceDeviceClock(MINUTE_MS);
+    earlierClock.mockRestore();
+    pushService.fireDueNotifications(Date.now());
     api.respond('GET /notifications', { items: [serverCopy], nextCursor: null });
-    const clock = jest
-      .spyOn(Date, 'now')
-      .mockImplementation(() => new Date().getTime() + MINUTE_MS);
 
     await launchApp();
-    clock.mockRestore();
 
     expect(pushService.history).toHaveLength(1);
   });
