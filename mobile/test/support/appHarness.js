@@ -22,6 +22,8 @@ export let socketServer;
 /** @type {RecordingPushService} New for each test. */
 export let pushService;
 
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
 configure({ asyncUtilTimeout: 10_000 });
 // Query updates then arrive within the act() scope that caused them.
 notifyManager.setScheduler(queueMicrotask);
