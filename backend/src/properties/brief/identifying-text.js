@@ -3,7 +3,7 @@ import { parseLocation } from 'parse-address';
 import { County } from '../../common/enums';
 import region from '../../generated/region.json';
 import { findPhrases, splitWords } from './phrase-search';
-import { NAME_AFFIXES, NAME_WORDS, RENTAL_WORDS, TOWN_WORDS } from './vocabulary';
+import { NAME_AFFIXES, NAME_WORDS, RENTAL_WORDS, ROAD_WORDS, TOWN_WORDS } from './vocabulary';
 
 // Listing titles append amenities to the name: "Hemlock Lodge | Hot tub".
 const TITLE_SEPARATOR_PATTERN = /[|:,!(•*~–—]|\s-|-\s|\sw\/|\swith\s/i;
@@ -13,6 +13,16 @@ const COMMUNITY_PREFIX_PATTERN = /^\D+(?=\d+\w? \p{L})/u;
 
 // Only such a full name also occurs in prose: "Will Cook" in "guests will cook".
 const MODAL_VERB_PATTERN = /^(will|may)\s/i;
+
+// Prose uses these words without meaning the street: "Lake Dr", "Bushkill Rd", "Route 209".
+const GENERIC_STREET_WORDS = new Set([
+  ...RENTAL_WORDS,
+  ...ROAD_WORDS,
+  ...region.towns.flatMap((town) => splitWords(town.name).map((word) => word.key)),
+]);
+
+const STREET_PREPOSITIONS = ['on', 'off', 'along'];
+const ORDINARY_STREET_WORDS = new Set([...NAME_WORDS, ...STREET_PREPOSITIONS]);
 
 const COMPOUND_LOCATION_PATTERN = new RegExp(
   [
@@ -40,7 +50,20 @@ export function findTitle(brief, title) {
   return findPhrases(brief, [title, name], RENTAL_WORDS);
 }
 
-/** A street's name counts with its number or its type. Alone it can be any word: "Lake", "Main". */
+/** Finds a street's name without its number or type: "on Sawkill", "our Sawkill house". */
+function findStreetName(brief, street = '') {
+  const keys = splitWords(street).map((word) => word.key);
+  if (/\d/.test(street) || keys.every((key) => GENERIC_STREET_WORDS.has(key))) {
+    return [];
+  }
+  const phrases = STREET_PREPOSITIONS.map((preposition) => `${preposition} ${street}`);
+  const isDistinctive = keys.some((key) => !ORDINARY_STREET_WORDS.has(key));
+  return [
+    ...findPhrases(brief, phrases, ORDINARY_STREET_WORDS),
+    ...(isDistinctive ? findPhrases(brief, [street], new Set(keys)) : []),
+  ];
+}
+
 export function findStreetAddress(brief, addressLine) {
   const address = addressLine.replace(COMMUNITY_PREFIX_PATTERN, '');
   const { number, prefix, street, type } = parseLocation(address) ?? {};
@@ -51,11 +74,10 @@ export function findStreetAddress(brief, addressLine) {
     [number, street, type],
     [number, street],
     [street, type],
-  ];
-  return findPhrases(
-    brief,
-    phrases.filter((parts) => parts.every(Boolean)).map((parts) => parts.join(' ')),
-  );
+  ]
+    .filter((parts) => parts.every(Boolean))
+    .map((parts) => parts.join(' '));
+  return [...findPhrases(brief, phrases), ...findStreetName(brief, street)];
 }
 
 export function findTownName(brief, townName) {

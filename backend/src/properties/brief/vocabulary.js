@@ -20,6 +20,9 @@ export const NAME_AFFIXES = createWordSet(`
   and co de dr family homes inc jr la llc mr mrs ms of pocono poconos properties rentals sr st the
 `);
 
+/** What the address parser returns as the street of a numbered road. */
+export const ROAD_WORDS = createWordSet('highway hwy pa route rt rte sr state us');
+
 /** The words of town names that also occur in prose, as in "a Pocono lake house". */
 export const TOWN_WORDS = createWordSet('effort home lake mountain pocono starlight sterling');
 
