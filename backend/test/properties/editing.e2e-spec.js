@@ -87,6 +87,14 @@ describe('POST /properties', () => {
     expect(response.body).toMatchObject({ statusCode: 422, fieldErrors: [{ field }] });
   });
 
+  it('names the length limit of the listing link', async () => {
+    const listingUrl = `https://example.com/${'a'.repeat(2000)}`;
+
+    const response = await postProperty(await createOwner(), { listingUrl });
+
+    expect(response.body.reason).toBe('Use at most 2,000 characters.');
+  });
+
   it('names the length limit of the brief', async () => {
     const response = await postProperty(await createOwner(), { brief: 'a'.repeat(2001) });
 

@@ -3,6 +3,7 @@ import { Transform } from 'class-transformer';
 import { IsEmail, IsUrl, NotContains, ValidateBy } from 'class-validator';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { defineField } from './define-field';
+import { MaxCodePoints } from './value-fields';
 
 const NormalizeText = (normalize) =>
   Transform(({ value }) => {
@@ -13,14 +14,17 @@ const NormalizeText = (normalize) =>
     return text === '' ? null : normalize(text);
   });
 
+const MAX_URL_LENGTH = 2_000;
+
 const addDefaultScheme = (text) => (/^[a-z][a-z+-]*:/i.test(text) ? text : `https://${text}`);
 
 /** An http(s) link. `https://` is added when the scheme is missing. */
 export const UrlField = (options) =>
   defineField(
-    { type: String },
+    { type: String, maxLength: MAX_URL_LENGTH },
     [
       NormalizeText(addDefaultScheme),
+      MaxCodePoints(MAX_URL_LENGTH),
       IsUrl(
         { protocols: ['http', 'https'], require_protocol: true, disallow_auth: true },
         { message: 'Enter a link such as airbnb.com/rooms/123.' },

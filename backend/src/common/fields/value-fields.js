@@ -32,7 +32,7 @@ function normalizeText(value) {
 }
 
 // class-validator's MaxLength skips variation selectors, which PostgreSQL's char_length counts.
-const MaxCodePoints = (maxLength, validationOptions) =>
+export const MaxCodePoints = (maxLength, options = {}) =>
   ValidateBy(
     {
       name: 'maxCodePoints',
@@ -40,7 +40,7 @@ const MaxCodePoints = (maxLength, validationOptions) =>
         validate: (value) => typeof value === 'string' && [...value].length <= maxLength,
       },
     },
-    validationOptions,
+    createValidationOptions(options, `Use at most ${formatNumber(maxLength)} characters.`),
   );
 
 /** A trimmed string. Options: minLength, maxLength. */
@@ -55,8 +55,7 @@ export function StringField({ minLength, maxLength, ...options } = {}) {
       IsString(withMessage('This must be text.')),
       NotContains('\0', withMessage('This contains a character that we can’t save.')),
       minLength && MinLength(minLength, withMessage(minLengthMessage)),
-      maxLength &&
-        MaxCodePoints(maxLength, withMessage(`Use at most ${formatNumber(maxLength)} characters.`)),
+      maxLength && MaxCodePoints(maxLength, options),
     ],
     options,
   );
