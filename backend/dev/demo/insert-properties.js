@@ -21,23 +21,22 @@ function getPublicationTime(status, index) {
 async function insertProperty(writer, row, index) {
   const { ownerName, visibility, street, building, landscape, palette, ...columns } = row;
   const id = randomUUID();
-  const owner = ownerName && (await writer.findOrCreateUser(ownerName, { roles: ['owner'] }));
+  const owner = await writer.findOrCreateUser(ownerName, { roles: ['owner'] });
   const town = region.towns.find((candidate) => candidate.id === row.townId);
   const scene = { building, landscape, palette, isMirrored: index % 2 === 1 };
-  const svgs = owner ? drawPropertyPhotos(scene) : [];
   const servicesNeeded = splitList(row.servicesNeeded);
 
   const property = await writer.insertRow('properties', {
     ...columns,
     id,
-    ownerId: owner?.id,
+    ownerId: owner.id,
     addressLine: `${street}, ${town.name}, PA ${town.zips[0]}`,
     county: town.county,
     lat: town.lat,
     lng: town.lng,
     brief: row.brief ?? '',
     servicesNeeded,
-    photoIds: svgs.map((svg) => writer.queuePhoto(svg, { propertyId: id })),
+    photoIds: drawPropertyPhotos(scene).map((svg) => writer.queuePhoto(svg, { propertyId: id })),
     listingUrl: row.revenue12m && `https://example.com/rooms/${1000 + index}`,
     isPrivate: visibility !== 'public',
     locationPrecision: visibility === 'county' ? 'county' : 'town',

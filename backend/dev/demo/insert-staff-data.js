@@ -1,7 +1,19 @@
+import { buildUnclaimedProperty } from '../../src/imports/build-unclaimed-property';
 import { TEST_LOGIN_NAMES } from '../test-logins';
 import { CLAIMS, REPORTS } from './data/moderation';
 import { readTable } from './read-table';
 import { getMonthStart, getTimeHoursAgo } from './relative-dates';
+
+async function insertUnclaimedProperties(writer, staff) {
+  await writer.queryRows('SELECT begin_user_write($1)', [staff.id]);
+  for (const row of readTable('unclaimed-properties')) {
+    const [property] = await writer.queryRows(
+      'SELECT property_id AS id FROM insert_unclaimed_properties($1)',
+      [JSON.stringify([buildUnclaimedProperty(row).record])],
+    );
+    writer.propertyByTitle.set(row.title, property);
+  }
+}
 
 async function insertClaims(writer) {
   for (const [index, { propertyTitle, claimantName, note }] of CLAIMS.entries()) {
@@ -43,7 +55,11 @@ async function setTownStatistics(writer) {
 }
 
 export async function insertStaffData(writer) {
-  await writer.findOrCreateUser(TEST_LOGIN_NAMES.get('staff'), { roles: ['owner'], isStaff: true });
+  const staff = await writer.findOrCreateUser(TEST_LOGIN_NAMES.get('staff'), {
+    roles: ['owner'],
+    isStaff: true,
+  });
+  await insertUnclaimedProperties(writer, staff);
   await insertClaims(writer);
   await insertReports(writer);
   await setTownStatistics(writer);

@@ -89,6 +89,18 @@ describe('the demo data', () => {
     expect((await getBody(login, path)).items.length).toBeGreaterThan(1);
   });
 
+  it('keeps staff from adding one of its unclaimed addresses again', async () => {
+    const [{ title, addressLine }] = (
+      await getBody('owner', '/unclaimed-properties?address=Cedar+Cove')
+    ).items;
+
+    const response = await createApiClient(await signIn('staff'), server)
+      .post('/staff/properties')
+      .send({ title, addressLine, bedrooms: 4, baths: 2, sleeps: 10 });
+
+    expect(response.body.reason).toBe('The team has already added this address.');
+  });
+
   it('gives the pending co-host a submitted profile', async () => {
     expect((await getBody('pending-cohost', '/me/cohost-profile')).status).toBe('pending');
   });
