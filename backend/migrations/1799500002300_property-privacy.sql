@@ -6,9 +6,9 @@ CREATE FUNCTION set_property_privacy(
   is_hidden_from_new_cohosts boolean
 ) RETURNS void
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  previous properties := lock_property_as_owner(target_property_id);
 BEGIN
-  PERFORM lock_property_as_owner(target_property_id);
-
   IF EXISTS (SELECT unnest(hidden_cohost_ids) EXCEPT SELECT id FROM cohost_profiles) THEN
     PERFORM raise_api_error(
       422, 'INVALID_INPUT', 'hiddenCohostIds contains an id that is not a cohostId',
@@ -38,23 +38,18 @@ BEGIN
     INTERSECT
     SELECT cohost_id FROM property_exclusions WHERE property_id = target_property_id
   ) AS hidden_contact;
+
+  -- A replay would return the card as it was before this change.
+  IF new_is_private <> previous.is_private OR new_location_precision <> previous.location_precision
+  THEN
+    PERFORM erase_idempotent_responses(user_id, target_property_id)
+    FROM cohost_profiles
+    WHERE id IN (
+      SELECT cohost_id FROM property_contacts WHERE property_id = target_property_id
+      UNION ALL
+      SELECT cohost_id FROM blocks WHERE property_id = target_property_id
+    );
+  END IF;
 END
 $$;
-
--- Returns the id of a private draft with the same details and the same cutoff for new co-hosts.
-CREATE FUNCTION copy_property(source_property_id uuid) RETURNS uuid
-LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-  INSERT INTO properties (
-    title, address_line, town_id, county, lat, lng, bedrooms, baths, sleeps, tier, listing_url,
-    brief, services_needed, revenue_12m, occupancy_pct, claim_status, is_private,
-    location_precision, hidden_from_cohosts_listed_after
-  )
-  SELECT
-    title, address_line, town_id, county, lat, lng, bedrooms, baths, sleeps, tier, listing_url,
-    brief, services_needed, revenue_12m, occupancy_pct, claim_status, true,
-    location_precision, hidden_from_cohosts_listed_after
-  FROM lock_property_as_owner(source_property_id)
-  RETURNING id
-$$;
-
-GRANT EXECUTE ON FUNCTION set_property_privacy, copy_property TO pinekey_app;
+GRANT EXECUTE ON FUNCTION set_property_privacy TO pinekey_app;

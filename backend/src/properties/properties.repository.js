@@ -114,6 +114,10 @@ export class PropertiesRepository {
     return row.id;
   }
 
+  async closeCopiedProperty(propertyId) {
+    await this.database.queryRows('SELECT close_copied_property($1)', [propertyId]);
+  }
+
   /** Returns the ids of the deleted photos. */
   async deleteProperty(propertyId) {
     const rows = await this.database.queryRows('SELECT delete_property($1) AS id', [propertyId]);

@@ -3,7 +3,6 @@ import { RuleViolationException } from '../common/errors/api-exceptions';
 import { ErrorCode } from '../common/errors/error-code';
 import { omitUndefined } from '../common/omit-undefined';
 import { assertValidBrief } from './brief/brief-check';
-import { PropertyStatus } from './dto/property-enums';
 import { PropertiesRepository } from './properties.repository';
 import { PropertiesService } from './properties.service';
 import { PropertyPhotosService } from './property-photos.service';
@@ -59,7 +58,17 @@ export class PropertyPrivacyService {
     });
     await this.propertiesService.updateProperty(user, id, { brief });
     await this.propertyPhotosService.copyPhotos(source.photoIds, id);
-    await this.propertiesRepository.updateStatus(propertyId, PropertyStatus.CLOSED);
+    await this.closeOriginal(source, privacyChanges);
     return this.propertiesService.getProperty(user, id);
+  }
+
+  /** The original stays hidden from its own list, and becomes hidden from the copy's too. */
+  async closeOriginal(source, { hiddenCohostIds = [] }) {
+    const settings = toPrivacySettings(source);
+    await this.propertiesRepository.updatePrivacy(source.id, {
+      ...settings,
+      hiddenCohostIds: [...settings.hiddenCohostIds, ...hiddenCohostIds],
+    });
+    await this.propertiesRepository.closeCopiedProperty(source.id);
   }
 }

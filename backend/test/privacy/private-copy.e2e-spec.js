@@ -1,3 +1,4 @@
+import { getDisclosures } from '../conversations/chat-client';
 import {
   createApprovedCohost,
   createConversation,
@@ -12,6 +13,7 @@ import {
   postPrivateCopy,
   putStatus,
 } from '../properties/property-requests';
+import { createRevealedConversation } from '../properties/reveal-factory';
 import { createApiClient } from '../support/api-client';
 
 describe('POST /properties/:id/private-copy', () => {
@@ -45,6 +47,37 @@ describe('POST /properties/:id/private-copy', () => {
     });
   });
 
+  it('hides the original from the co-hosts that the copy is hidden from', async () => {
+    const { property, cohost: manager } = await createConversation();
+
+    await postPrivateCopy(property, { hiddenCohostIds: [manager.id] }).expect(201);
+
+    expect((await getCard(property, manager)).status).toBe(403);
+  });
+
+  it('keeps the original hidden from a co-host that the copy is not hidden from', async () => {
+    const hiddenCohostIds = [(await createApprovedCohost()).id];
+    const property = await createSeekingProperty({ hiddenCohostIds });
+
+    await postPrivateCopy(property, { hiddenCohostIds: [] }).expect(201);
+
+    expect((await getProperty(property)).body.hiddenCohostIds).toEqual(hiddenCohostIds);
+  });
+
+  it('ends the reveal and the contact sharing of the original', async () => {
+    const conversation = await createRevealedConversation({
+      ownerSharesContact: true,
+      cohostSharesContact: true,
+    });
+
+    await postPrivateCopy(conversation.property).expect(201);
+
+    expect(await getDisclosures(conversation.cohost, conversation)).toEqual({
+      contact: null,
+      reveal: null,
+    });
+  });
+
   it('copies the photos under new ids, so they outlive the original', async () => {
     const property = await createSeekingProperty();
     const photo = await createPropertyPhoto(property);
@@ -56,7 +89,7 @@ describe('POST /properties/:id/private-copy', () => {
     expect((await createApiClient().get(copiedPhoto.url)).type).toBe('image/jpeg');
   });
 
-  it('applies a new brief and new settings to the copy only', async () => {
+  it('applies a new brief and a new precision to the copy only', async () => {
     const property = await createSeekingProperty({ brief: 'Ask for Dana.' });
     const changes = { brief: 'Weekly cleaning.', locationPrecision: 'county' };
 
