@@ -11,7 +11,14 @@ BEGIN
     AND cohost.user_id <> property.owner_id
     AND is_town_match(card.town_id, card.county, cohost.town_ids, cohost.counties)
     AND card.services_needed && cohost.services::text[]
-    AND cohost.id NOT IN (SELECT cohost_id FROM property_exclusions WHERE property_id = property.id);
+    AND cohost.id NOT IN (
+      SELECT cohost_id FROM property_exclusions WHERE property_id = property.id
+      UNION ALL
+      SELECT cohost_id FROM blocks WHERE property_id = property.id
+      UNION ALL
+      -- The co-host hired in an earlier search is probably the owner's current manager.
+      SELECT cohost_id FROM pitches WHERE property_id = property.id AND status = 'accepted'
+    );
 END
 $$;
 
@@ -32,11 +39,20 @@ BEGIN
     PERFORM close_pitch_and_lead(property_id, cohost_id)
     FROM property_contacts WHERE property_id = property.id;
   END IF;
-
-  -- An undelivered new-lead notification would open a card that is no longer visible.
-  IF new_status <> 'seeking' THEN
-    DELETE FROM notifications WHERE property_id = property.id AND kind = 'lead';
-  END IF;
 END
 $$;
 GRANT EXECUTE ON FUNCTION set_property_status TO pinekey_app;
+
+-- A new-lead notification would open a card that is no longer visible. A trigger, because an
+-- accepted pitch and an upheld report also stop a search.
+CREATE FUNCTION delete_lead_notifications() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM notifications WHERE property_id = NEW.id AND kind = 'lead';
+  RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER delete_lead_notifications AFTER UPDATE OF status ON properties
+  FOR EACH ROW WHEN (OLD.status = 'seeking' AND NEW.status <> 'seeking')
+  EXECUTE FUNCTION delete_lead_notifications();

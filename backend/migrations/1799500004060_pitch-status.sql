@@ -96,3 +96,18 @@ $$;
 
 GRANT EXECUTE ON FUNCTION mark_pitch_read, withdraw_pitch, decline_pitch, accept_pitch
   TO pinekey_app;
+
+-- An owner can answer a pitch in its conversation, without opening the notification's path.
+CREATE FUNCTION mark_pitch_notifications_read() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE notifications SET read_at = now()
+  WHERE property_id = NEW.property_id AND kind = 'pitch' AND read_at IS NULL
+    AND user_id = (SELECT owner_id FROM properties WHERE id = NEW.property_id)
+    AND NOT EXISTS (SELECT FROM pitches WHERE property_id = NEW.property_id AND status = 'sent');
+  RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER mark_notifications_read AFTER UPDATE OF status ON pitches
+  FOR EACH ROW WHEN (OLD.status = 'sent') EXECUTE FUNCTION mark_pitch_notifications_read();

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createConversation, createOwner, createSeekingProperty } from '../factories';
+import { createApiClient } from '../support/api-client';
 import { queryAsAdmin, updateRow } from '../support/database';
-import { listNotifications, setPitchStatus } from './pitch-requests';
+import { createParties, listNotifications, sendPitch, setPitchStatus } from './pitch-requests';
 
 async function listStatuses(tableName) {
   const rows = await queryAsAdmin(`SELECT status FROM ${tableName} ORDER BY status`);
@@ -122,5 +123,32 @@ describe('accepting a pitch', () => {
 
     expect(response.body.code).toBe('PROPERTY_NOT_SEEKING');
     expect(await listStatuses('pitches')).toEqual(['sent']);
+  });
+});
+
+describe('the owner’s new-pitch notification', () => {
+  const listUnreadNotifications = async (owner) =>
+    (await createApiClient(owner).get('/notifications')).body.items;
+
+  it.each([
+    ['owner', 'accepted'],
+    ['cohost', 'withdrawn'],
+  ])('is no longer unread once the %s sets %s', async (role, status) => {
+    const parties = await createParties();
+    const { body: pitch } = await sendPitch(parties);
+
+    await setPitchStatus(parties[role], pitch, status).expect(200);
+
+    expect(await listUnreadNotifications(parties.owner)).toEqual([]);
+  });
+
+  it('stays unread while another pitch is unread', async () => {
+    const parties = await createParties();
+    await sendPitch(parties);
+    const { pitch: otherPitch } = await createConversation({ property: parties.property });
+
+    await setPitchStatus(parties.owner, otherPitch, 'read').expect(200);
+
+    expect(await listUnreadNotifications(parties.owner)).toHaveLength(1);
   });
 });
