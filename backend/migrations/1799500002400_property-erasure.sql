@@ -40,7 +40,7 @@ BEGIN
     PERFORM raise_property_access_denied();
   END IF;
   IF property.owner_id IS NULL THEN
-    PERFORM reject_rival_claims(property);
+    PERFORM close_listing_claims(property);
   END IF;
   RETURN QUERY SELECT erase_property(target_property_id);
 END

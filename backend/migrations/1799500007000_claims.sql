@@ -1,5 +1,6 @@
--- Set on the rejected claims when a rival's approval erases the unclaimed row.
-ALTER TABLE claims ADD COLUMN erased_address_line text;
+-- Replaces the address once the unclaimed row is erased. A copy of the address would outlive its
+-- owner's account, and erasing that copy later would show a rival that the owner had joined.
+ALTER TABLE claims ADD COLUMN erased_listing_label text;
 CREATE INDEX ON claims (submitted_at, id) WHERE status = 'pending';
 
 -- Internal.
@@ -41,12 +42,12 @@ $$;
 CREATE VIEW own_claims WITH (security_barrier) AS
 SELECT
   claim.id, claim.property_id, property.title,
-  coalesce(property.address_line, claim.erased_address_line) AS address_line,
+  coalesce(property.address_line, claim.erased_listing_label) AS address_line,
   claim.note, claim.status, claim.reject_reason, claim.submitted_at
 FROM claims AS claim
 JOIN properties AS property ON property.id = claim.property_id
 WHERE claim.claimant_id = (SELECT current_user_id())
-  AND (property.deleted_at IS NULL OR claim.erased_address_line IS NOT NULL);
+  AND (property.deleted_at IS NULL OR claim.erased_listing_label IS NOT NULL);
 GRANT SELECT ON own_claims TO pinekey_app;
 
 CREATE FUNCTION create_claim(target_property_id uuid, new_note text) RETURNS uuid

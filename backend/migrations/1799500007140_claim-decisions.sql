@@ -12,8 +12,9 @@ LANGUAGE sql AS $$
   );
 $$;
 
--- Internal. The reason does not say that the owner has joined: the rival may be their manager.
-CREATE FUNCTION reject_rival_claims(listing properties) RETURNS void
+-- Internal: precedes the erasure of a listing, whether staff delete it or approve a claim on it.
+-- The reason does not say that the owner has joined: a rival claimant may be their manager.
+CREATE FUNCTION close_listing_claims(listing properties) RETURNS void
 LANGUAGE plpgsql AS $$
 DECLARE
   reason CONSTANT text :=
@@ -24,7 +25,12 @@ BEGIN
     log_decision('claim', claim.id, claim.claimant_id, 'rejected', reason)
   FROM claims AS claim WHERE claim.property_id = listing.id AND claim.status = 'pending';
 
-  UPDATE claims SET erased_address_line = listing.address_line WHERE property_id = listing.id;
+  UPDATE claims
+  SET erased_listing_label = 'A listing in ' || (SELECT name FROM towns WHERE id = listing.town_id)
+  WHERE property_id = listing.id;
+
+  PERFORM erase_idempotent_responses(claimant_id, property_id)
+  FROM claims WHERE property_id = listing.id;
 END
 $$;
 
@@ -48,9 +54,9 @@ BEGIN
 
   UPDATE claims SET status = 'approved', property_id = draft_id WHERE id = claim.id;
   UPDATE imported_addresses SET property_id = draft_id WHERE property_id = listing.id;
-  -- The claimant's earlier rejected claims would otherwise outlive the draft with its address.
+  -- The claimant's earlier rejected claims would otherwise outlive the draft.
   DELETE FROM claims WHERE property_id = listing.id AND claimant_id = claim.claimant_id;
-  PERFORM reject_rival_claims(listing);
+  PERFORM close_listing_claims(listing);
   PERFORM erase_property(listing.id);
 
   PERFORM enqueue_notification(

@@ -41,7 +41,7 @@ export class DecisionsRepository {
                   WHERE id = (SELECT cohost_id FROM staff_reviews WHERE id = subject_id)
                 )
                 WHEN 'claim' THEN (
-                  SELECT coalesce(property.address_line, claim.erased_address_line)
+                  SELECT coalesce(property.address_line, claim.erased_listing_label)
                   FROM claims AS claim
                   LEFT JOIN properties AS property ON property.id = claim.property_id
                   WHERE claim.id = subject_id

@@ -1,11 +1,14 @@
 import { readdir } from 'node:fs/promises';
 import { createApprovedCohost, createSeekingProperty, createStaff, createUser } from '../factories';
+import { createClaim } from '../staff/moderation-factories';
+import { approveItem } from '../staff/staff-requests';
 import { createApiClient } from '../support/api-client';
 import { insertRow, queryAsAdmin } from '../support/database';
 import { connectSocket, waitForEvent } from '../support/socket-client';
 import { testContext } from '../support/test-server';
 import {
   createMarkedCohostConversation,
+  createMarkedListing,
   createMarkedOwnerConversation,
   listTablesWithPersonalData,
 } from './personal-data';
@@ -116,6 +119,20 @@ describe('DELETE /me', () => {
 
     const rows = await queryAsAdmin('SELECT claim_status FROM properties WHERE owner_id IS NULL');
     expect(rows).toEqual([{ claimStatus: 'none' }]);
+  });
+
+  it('leaves the address of a claimed property in no rival’s claim', async () => {
+    const claim = await createClaim({ property: await createMarkedListing() });
+    await createApiClient(await createUser())
+      .post('/claims')
+      .set('Idempotency-Key', 'claim')
+      .send({ propertyId: claim.propertyId, note: 'I manage it.' })
+      .expect(201);
+    await approveItem('claims', claim);
+
+    await deleteAccount(claim.claimant);
+
+    expect(await listTablesWithPersonalData()).toEqual([]);
   });
 
   it('removes the co-host from search', async () => {

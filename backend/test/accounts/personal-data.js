@@ -107,6 +107,8 @@ export async function createMarkedOwnerConversation() {
   return conversation;
 }
 
+export const createMarkedListing = () => createUnclaimedProperty({ addressLine: TEXT });
+
 /** Returns a conversation whose `cohost` is the marked account. */
 export async function createMarkedCohostConversation() {
   const cohost = await createApprovedCohost({

@@ -68,7 +68,7 @@ describe('the claim queue', () => {
     expect(JSON.stringify(await getOwnClaim(rival))).not.toContain(propertyId);
   });
 
-  it('shows a rival none of the new owner’s edits', async () => {
+  it('shows a rival only the town of the listing, whatever the new owner edits', async () => {
     const [claim, rival] = await createRivalClaims();
     await approveItem('claims', claim);
     const { propertyId } = await getOwnClaim(claim);
@@ -77,7 +77,7 @@ describe('the claim queue', () => {
 
     expect(await getOwnClaim(rival)).toMatchObject({
       title: null,
-      addressLine: claim.property.addressLine,
+      addressLine: 'A listing in Milford',
     });
   });
 

@@ -22,7 +22,7 @@ export class ClaimDto {
   @StringField({ isNullable: true, description: 'Null once the listing can no longer be claimed.' })
   title;
 
-  @StringField()
+  @StringField({ description: 'Names the town only, once the listing can no longer be claimed.' })
   addressLine;
 
   @StringField()
