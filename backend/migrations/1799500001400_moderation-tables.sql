@@ -54,7 +54,8 @@ ALTER TABLE reports ENABLE ROW LEVEL SECURITY;
 CREATE TABLE staff_decisions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   actor_id uuid NOT NULL REFERENCES users,
-  subject_type text NOT NULL CHECK (subject_type IN ('profile', 'claim', 'review', 'report')),
+  subject_type text NOT NULL
+    CHECK (subject_type IN ('profile', 'claim', 'review', 'report', 'property')),
   subject_id uuid NOT NULL,
   subject_user_id uuid NOT NULL REFERENCES users, -- the user whose submission was decided
   action text NOT NULL,

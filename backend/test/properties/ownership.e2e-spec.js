@@ -6,6 +6,7 @@ import {
   createStaff,
   createUnclaimedProperty,
 } from '../factories';
+import { getAsStaff, listNotifications } from '../staff/staff-requests';
 import { createApiClient } from '../support/api-client';
 import {
   deletePhoto,
@@ -20,6 +21,8 @@ import {
 } from './property-requests';
 import { createRevealedConversation } from './reveal-factory';
 
+const editProperty = (property) => patchProperty(property, { sleeps: 2 });
+
 const OWNER_ONLY_WRITES = [
   ['a privacy change', (property) => patchPrivacy(property, { isPrivate: false })],
   ['a status change', (property) => putStatus(property, 'closed')],
@@ -30,21 +33,20 @@ const OWNER_ONLY_WRITES = [
 ];
 
 describe('the revealed co-host and another owner', () => {
-  it.each([
-    ['an edit', (property) => patchProperty(property, { sleeps: 2 })],
-    ['a deletion', deleteProperty],
-    ...OWNER_ONLY_WRITES,
-  ])('are refused %s as for an unknown id', async (description, sendRequest) => {
-    const { property, cohost } = await createRevealedConversation();
-    const unknownIdResponse = await sendRequest({ ...property, id: randomUUID() });
+  it.each([['an edit', editProperty], ['a deletion', deleteProperty], ...OWNER_ONLY_WRITES])(
+    'are refused %s as for an unknown id',
+    async (description, sendRequest) => {
+      const { property, cohost } = await createRevealedConversation();
+      const unknownIdResponse = await sendRequest({ ...property, id: randomUUID() });
 
-    for (const caller of [cohost, await createOwner()]) {
-      const response = await sendRequest({ ...property, owner: caller });
+      for (const caller of [cohost, await createOwner()]) {
+        const response = await sendRequest({ ...property, owner: caller });
 
-      expect(response.status).toBe(403);
-      expect(response.body).toEqual(unknownIdResponse.body);
-    }
-  });
+        expect(response.status).toBe(403);
+        expect(response.body).toEqual(unknownIdResponse.body);
+      }
+    },
+  );
 });
 
 describe('staff', () => {
@@ -68,6 +70,35 @@ describe('staff', () => {
     await deleteProperty(property).expect(204);
 
     expect((await getProperty(property)).status).toBe(403);
+  });
+
+  describe.each([
+    ['property_edited', editProperty],
+    ['property_deleted', deleteProperty],
+  ])('with action=%s on an owner’s property', (action, sendRequest) => {
+    it('leave one entry in the decision log', async () => {
+      const property = await createProperty();
+
+      await sendRequest(await withStaffCaller(property));
+
+      expect((await getAsStaff('decisions')).items).toMatchObject([
+        { action, subjectId: property.id, subjectAccount: { id: property.ownerId } },
+      ]);
+    });
+
+    it('notify the owner', async () => {
+      const property = await createProperty();
+
+      await sendRequest(await withStaffCaller(property));
+
+      expect(await listNotifications(property.owner)).toMatchObject([{ path: '/properties' }]);
+    });
+
+    it('leave no entry when they are that owner', async () => {
+      await sendRequest(await createProperty({ owner: await createStaff() }));
+
+      expect((await getAsStaff('decisions')).items).toEqual([]);
+    });
   });
 
   it('reject the pending claims on a listing by deleting it', async () => {

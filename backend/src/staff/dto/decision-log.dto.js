@@ -8,6 +8,7 @@ const DecisionSubjectType = defineEnum('DecisionSubjectType', [
   'claim',
   'review',
   'report',
+  'property',
 ]);
 
 const DecisionAction = defineEnum('DecisionAction', [
@@ -22,6 +23,8 @@ const DecisionAction = defineEnum('DecisionAction', [
   'removed',
   'search_paused',
   'warned',
+  'property_edited',
+  'property_deleted',
 ]);
 
 export class DecisionLogQueryDto extends PageQueryDto {
