@@ -4,10 +4,7 @@ CREATE FUNCTION open_owner_conversation(property_id uuid, cohost_id uuid) RETURN
 LANGUAGE plpgsql AS $$
 #variable_conflict use_variable
 BEGIN
-  PERFORM FROM own_properties WHERE id = property_id FOR NO KEY UPDATE;
-  IF NOT FOUND THEN
-    PERFORM raise_property_access_denied();
-  END IF;
+  PERFORM lock_property_as_owner(property_id);
 
   IF cohost_id = current_cohost_id() THEN
     PERFORM raise_api_error(

@@ -1,13 +1,21 @@
 -- Internal functions shared by every staff decision.
 
-CREATE FUNCTION assert_staff_decider(subject_type text, subject_id uuid) RETURNS void
+CREATE FUNCTION assert_staff() RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
   IF NOT is_current_user_staff() THEN
     PERFORM raise_api_error(
       403, 'ACCESS_DENIED', 'The function requires isStaff=true', 'Only the Pinekey team can do this.'
     );
-  ELSIF NOT can_decide_subject(subject_type, subject_id) THEN
+  END IF;
+END
+$$;
+
+CREATE FUNCTION assert_staff_decider(subject_type text, subject_id uuid) RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM assert_staff();
+  IF NOT can_decide_subject(subject_type, subject_id) THEN
     PERFORM raise_api_error(
       403, 'SELF_ACTION', format('The caller is a party to %sId=%s', subject_type, subject_id),
       'This involves you, so someone else on the team has to decide it.'

@@ -23,7 +23,9 @@ export const DecisionAction = {
   "REINSTATED": "reinstated",
   "REMOVED": "removed",
   "SEARCH_PAUSED": "search_paused",
-  "WARNED": "warned"
+  "WARNED": "warned",
+  "PROPERTY_EDITED": "property_edited",
+  "PROPERTY_DELETED": "property_deleted"
 };
 
 export const DecisionStatus = {
@@ -35,7 +37,8 @@ export const DecisionSubjectType = {
   "PROFILE": "profile",
   "CLAIM": "claim",
   "REVIEW": "review",
-  "REPORT": "report"
+  "REPORT": "report",
+  "PROPERTY": "property"
 };
 
 export const ErrorCode = {

@@ -84,6 +84,9 @@ export const CreatePropertyLimits = {
     "minimum": 1,
     "maximum": 100
   },
+  "listingUrl": {
+    "maxLength": 2000
+  },
   "brief": {
     "maxLength": 2000
   },
@@ -143,6 +146,9 @@ export const CreateUnclaimedPropertyLimits = {
   "sleeps": {
     "minimum": 1,
     "maximum": 100
+  },
+  "listingUrl": {
+    "maxLength": 2000
   }
 };
 
@@ -204,6 +210,9 @@ export const PublicRatingLimits = {
   "count": {
     "minimum": 1,
     "maximum": 100000
+  },
+  "url": {
+    "maxLength": 2000
   }
 };
 
@@ -357,6 +366,9 @@ export const UpdatePropertyLimits = {
   "sleeps": {
     "minimum": 1,
     "maximum": 100
+  },
+  "listingUrl": {
+    "maxLength": 2000
   },
   "brief": {
     "maxLength": 2000
