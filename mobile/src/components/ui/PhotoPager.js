@@ -2,7 +2,14 @@ import { useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 /** Swipeable pages, each as large as the pager. `index` is controlled, so buttons can page too. */
-export function PhotoPager({ photos, index, onIndexChange, renderPhoto, style }) {
+export function PhotoPager({
+  photos,
+  index,
+  isSwipeEnabled = true,
+  onIndexChange,
+  renderPhoto,
+  style,
+}) {
   const listRef = useRef(null);
   const visibleIndexRef = useRef(index);
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
@@ -29,6 +36,7 @@ export function PhotoPager({ photos, index, onIndexChange, renderPhoto, style })
         ref={listRef}
         horizontal
         pagingEnabled
+        scrollEnabled={isSwipeEnabled}
         showsHorizontalScrollIndicator={false}
         data={photos}
         initialScrollIndex={index}
