@@ -19,7 +19,7 @@ describe('reporting', () => {
 
     await setIsOnline(true);
 
-    expect(api.listRequests('POST /reports').map(({ body }) => body)).toEqual([
+    expect(api.listBodies('POST /reports')).toEqual([
       {
         targetType: 'conversation',
         targetId,

@@ -175,7 +175,7 @@ describe('the co-host’s revealed property', () => {
 
   it.each([
     ['fails', (route) => api.fail(route)],
-    ['never answers', (route) => api.respond(route, () => new Promise(() => {}))],
+    ['never answers', (route) => api.deferResponse(route)],
   ])('leaves every open screen on a change whose refetch %s', async (description, breakRoute) => {
     [DISCLOSURES_ROUTE, PROPERTY_ROUTE, 'GET /conversations/{id}'].forEach(breakRoute);
 

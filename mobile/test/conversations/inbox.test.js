@@ -69,7 +69,7 @@ describe('the inbox', () => {
     serveInbox({ items: [buildSummary()] });
     await openInbox();
     await waitUntilStored('Laurel Ridge Hosts');
-    api.respond('GET /conversations', () => new Promise(() => {}));
+    api.deferResponse('GET /conversations');
 
     await relaunchApp({ path: '/inbox' });
 

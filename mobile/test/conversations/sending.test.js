@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
-  api,
   emitServerEvent,
   launchApp,
   readDeviceStorage,
+  rejectSessionToken,
   relaunchApp,
   runAndSettle,
   setIsOnline,
@@ -11,7 +11,13 @@ import {
   waitUntilStored,
 } from '../support/appHarness';
 import { buildCohostUser, buildOwner } from '../support/fixtures';
-import { fillField, pressButton, pressControl, pressDialogButton } from '../support/userActions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pressDialogButton,
+  signInAs,
+} from '../support/userActions';
 import {
   CONVERSATION_IDS,
   CONVERSATION_PATH,
@@ -130,19 +136,13 @@ describe('an unsent message at the end of a session', () => {
   const owner = buildOwner();
 
   async function expireSession() {
-    socketServer.connectionRefusal = { code: 'SESSION_REQUIRED' };
-    await runAndSettle(() => socketServer.socket.connect());
-    socketServer.connectionRefusal = null;
+    await rejectSessionToken();
     await setIsOnline(true);
   }
 
-  async function signInAs(user) {
-    api.respond('POST /auth/verify', { token: 'token-2', user });
-    api.respond('GET /me', user);
+  async function relaunchAndSignIn(user) {
     await relaunchApp({ path: '/account/outbox' });
-    await fillField('E-mail', user.email);
-    await pressButton('Send me a code');
-    await fillField('6-digit code', '123456');
+    await signInAs(user);
     await screen.findByRole('heading', { name: 'Waiting to send' });
     await runAndSettle();
   }
@@ -172,7 +172,7 @@ describe('an unsent message at the end of a session', () => {
     await expireSession();
     expect(listStoredBodies()).toEqual([]);
 
-    await signInAs(owner);
+    await relaunchAndSignIn(owner);
 
     expect(listStoredBodies()).toEqual([TEXT]);
   });
@@ -180,7 +180,7 @@ describe('an unsent message at the end of a session', () => {
   it('is neither shown nor sent for a second account', async () => {
     await expireSession();
 
-    await signInAs(buildCohostUser());
+    await relaunchAndSignIn(buildCohostUser());
 
     expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
     expect(listStoredBodies()).toEqual([]);

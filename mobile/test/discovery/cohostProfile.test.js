@@ -38,7 +38,7 @@ describe('a co-host profile', () => {
 
   it('shows the summary from the search results while it loads', async () => {
     api.respond('GET /cohosts', buildCohostPage(['Twin Pines']));
-    api.respond(ROUTE, () => new Promise(() => {}));
+    api.deferResponse(ROUTE);
     await launchApp();
 
     await pressButton('Twin Pines');

@@ -44,5 +44,3 @@ export function launchWithLeads(leads, { path = '/leads', profile } = {}) {
   api.respond('GET /cohosts/{id}', buildCohostSummary(profile));
   return launchApp({ user: buildCohostUser(), path });
 }
-
-export const listRequestBodies = (route) => api.listRequests(route).map(({ body }) => body);

@@ -12,7 +12,7 @@ import {
 import { buildCohostUser } from '../support/fixtures';
 import { pressButton, pressControl } from '../support/userActions';
 import { buildEndedLead, buildLead } from './leadFixtures';
-import { launchWithLeads, listRequestBodies } from './leadRoutes';
+import { launchWithLeads } from './leadRoutes';
 
 const UPDATE_ROUTE = 'PATCH /leads/{propertyId}';
 const DETAILS_BUTTON = 'Score and stage: Lakeside A-frame';
@@ -82,7 +82,7 @@ describe('the leads desk', () => {
 
     await setIsOnline(true);
 
-    expect(listRequestBodies(UPDATE_ROUTE)).toEqual([{ stage: 'won' }]);
+    expect(api.listBodies(UPDATE_ROUTE)).toEqual([{ stage: 'won' }]);
     expect(screen.getByRole('radio', { name: 'Won 1' })).toBeOnTheScreen();
   });
 
@@ -116,7 +116,7 @@ describe('a reminder', () => {
     );
     await pressButton(/^Tomorrow morning/);
 
-    expect(listRequestBodies(UPDATE_ROUTE)).toEqual([{ remindAt: getMorning(1) }]);
+    expect(api.listBodies(UPDATE_ROUTE)).toEqual([{ remindAt: getMorning(1) }]);
   });
 
   it('is set from the date and time picker', async () => {
@@ -124,7 +124,7 @@ describe('a reminder', () => {
 
     await pickReminderTime(getMorning(20));
 
-    expect(listRequestBodies(UPDATE_ROUTE)).toEqual([{ remindAt: getMorning(20) }]);
+    expect(api.listBodies(UPDATE_ROUTE)).toEqual([{ remindAt: getMorning(20) }]);
   });
 
   it('is refused for a time that has passed', async () => {
@@ -133,7 +133,7 @@ describe('a reminder', () => {
     await pickReminderTime(getMorning(-1));
 
     expect(screen.getByRole('alert', { name: /That time has passed/ })).toBeOnTheScreen();
-    expect(listRequestBodies(UPDATE_ROUTE)).toEqual([]);
+    expect(api.listBodies(UPDATE_ROUTE)).toEqual([]);
   });
 
   it('is cleared from its sheet', async () => {
@@ -142,7 +142,7 @@ describe('a reminder', () => {
     await pressButton(REMINDER_BUTTON);
     await pressButton('Clear reminder');
 
-    expect(listRequestBodies(UPDATE_ROUTE)).toEqual([{ remindAt: null }]);
+    expect(api.listBodies(UPDATE_ROUTE)).toEqual([{ remindAt: null }]);
   });
 
   it('survives a restart while it is queued', async () => {
@@ -195,7 +195,7 @@ describe('a reminder', () => {
 
     await pressButton('Done');
 
-    expect(listRequestBodies(UPDATE_ROUTE)).toEqual([{ remindAt: null }]);
+    expect(api.listBodies(UPDATE_ROUTE)).toEqual([{ remindAt: null }]);
     expect(screen.queryByText('Time to follow up')).toBeNull();
   });
 });

@@ -3,7 +3,7 @@ import { formatIsoDate } from '../../src/utils/formatDate';
 import { api, readDeviceStorage, relaunchApp, setIsOnline } from '../support/appHarness';
 import { fillField, pressButton, pressControl, pressDialogButton } from '../support/userActions';
 import { buildLead, buildPitch } from './leadFixtures';
-import { launchWithLeads, listRequestBodies } from './leadRoutes';
+import { launchWithLeads } from './leadRoutes';
 
 const ROUTE = 'POST /pitches';
 const CONTACT_REFUSAL = {
@@ -51,7 +51,7 @@ describe('the pitch builder', () => {
     await continueToText();
     await pressButton('Send pitch');
 
-    expect(listRequestBodies(ROUTE)).toMatchObject([
+    expect(api.listBodies(ROUTE)).toMatchObject([
       {
         propertyId: lead.propertyId,
         body: expect.stringContaining('Our fee is 18% of booking revenue.'),
@@ -97,7 +97,7 @@ describe('the pitch builder', () => {
     await pressButton('Send pitch');
     await pressDialogButton('Keep editing');
 
-    expect(listRequestBodies(ROUTE)).toEqual([]);
+    expect(api.listBodies(ROUTE)).toEqual([]);
     expect(screen.getByText(/It should now say: “Our fee is 20%/)).toBeOnTheScreen();
   });
 
@@ -147,7 +147,7 @@ describe('a pitch written offline', () => {
     await setIsOnline(true);
 
     expect(await screen.findByRole('button', { name: 'Open chat' })).toBeOnTheScreen();
-    expect(listRequestBodies(ROUTE)).toMatchObject([{ body: 'My own words.' }]);
+    expect(api.listBodies(ROUTE)).toMatchObject([{ body: 'My own words.' }]);
   });
 
   it('stays on the device when it is resent unchanged and refused again', async () => {
@@ -173,7 +173,7 @@ describe('a pitch written offline', () => {
     await fillField('Your pitch', getText().replace('570-555-0142', 'us'));
     await pressButton('Send pitch');
 
-    expect(listRequestBodies(ROUTE).at(-1).body).toBe('Call us');
+    expect(api.listBodies(ROUTE).at(-1).body).toBe('Call us');
     expect(await readDeviceStorage()).not.toContain('570-555-0142');
   });
 });

@@ -5,7 +5,7 @@ import { api, launchApp } from '../support/appHarness';
 import { buildCard, buildCohostUser } from '../support/fixtures';
 import { pressButton, pressControl, pressDialogButton } from '../support/userActions';
 import { buildLead, buildPitch, PRIVATE_CARD } from './leadFixtures';
-import { launchWithLeads, listRequestBodies } from './leadRoutes';
+import { launchWithLeads } from './leadRoutes';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
 
@@ -103,7 +103,7 @@ describe('a property card', () => {
     await pressButton(/^Withdraw/);
     await pressDialogButton(/^Withdraw/);
 
-    expect(listRequestBodies('PUT /pitches/{id}/status')).toEqual([{ status: 'withdrawn' }]);
+    expect(api.listBodies('PUT /pitches/{id}/status')).toEqual([{ status: 'withdrawn' }]);
   });
 
   it('blocks a private owner by the property', async () => {
@@ -114,6 +114,6 @@ describe('a property card', () => {
     await pressButton('Block this owner');
     await pressDialogButton('Block');
 
-    expect(listRequestBodies('POST /blocks')).toEqual([{ propertyId: lead.propertyId }]);
+    expect(api.listBodies('POST /blocks')).toEqual([{ propertyId: lead.propertyId }]);
   });
 });

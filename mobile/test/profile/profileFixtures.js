@@ -59,7 +59,7 @@ export async function launchProfile(profile, { path = OVERVIEW_PATH, roles = ['c
 export const launchStep = (stepId, profile = buildProfile()) =>
   launchProfile(profile, { path: buildStepPath(stepId) });
 
-export const listUpdateBodies = () => api.listRequests(UPDATE_ROUTE).map(({ body }) => body);
+export const listUpdateBodies = () => api.listBodies(UPDATE_ROUTE);
 
 export const refuseField = (field) =>
   api.refuse(UPDATE_ROUTE, { fieldErrors: [{ field, reason: CONTACT_REASON }] });

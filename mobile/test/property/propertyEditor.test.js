@@ -9,7 +9,7 @@ import {
   OUTSIDE_REFUSAL,
   PIKE_ADDRESS,
 } from './propertyFixtures';
-import { listBodies, openNewPropertyEditor, openProperty } from './propertyHarness';
+import { openNewPropertyEditor, openProperty } from './propertyHarness';
 
 async function openSavedPropertyEditor() {
   await openProperty(buildProperty());
@@ -24,7 +24,7 @@ describe('the property editor', () => {
 
     await pressButton('Save');
 
-    expect(listBodies('POST /properties')).toMatchObject([
+    expect(api.listBodies('POST /properties')).toMatchObject([
       { addressLine: PIKE_ADDRESS, county: 'Pike', lat: 41.32, lng: -74.88 },
     ]);
     expect(screen.getByText('Milford, Pike County')).toBeOnTheScreen();
@@ -39,7 +39,7 @@ describe('the property editor', () => {
     await pressButton('Save');
 
     expect(screen.getByText(OUTSIDE_REASON)).toBeOnTheScreen();
-    expect(listBodies('PATCH /properties/{id}')).toEqual([]);
+    expect(api.listBodies('PATCH /properties/{id}')).toEqual([]);
   });
 
   it('saves the chosen county of a ZIP code that crosses a county line', async () => {
@@ -51,7 +51,7 @@ describe('the property editor', () => {
     await pressControl('radio', 'Wayne County');
     await pressButton('Save');
 
-    expect(listBodies('POST /properties')).toMatchObject([{ county: 'Wayne' }]);
+    expect(api.listBodies('POST /properties')).toMatchObject([{ county: 'Wayne' }]);
   });
 
   it('asks for the county when Save comes before the lookup has answered', async () => {
@@ -65,7 +65,7 @@ describe('the property editor', () => {
     await runAndSettle(() => resolveLookup(buildResolution({ counties: ['Pike', 'Wayne'] })));
 
     expect(screen.getByText('Check the county before you save.')).toBeOnTheScreen();
-    expect(listBodies('POST /properties')).toEqual([]);
+    expect(api.listBodies('POST /properties')).toEqual([]);
   });
 
   it('blocks the save when the owner chooses another county', async () => {
@@ -77,7 +77,7 @@ describe('the property editor', () => {
     await pressButton('Save');
 
     expect(screen.getByText(OUTSIDE_REASON)).toBeOnTheScreen();
-    expect(listBodies('POST /properties')).toEqual([]);
+    expect(api.listBodies('POST /properties')).toEqual([]);
   });
 
   it('shows the notice of a resolved address', async () => {
@@ -98,7 +98,7 @@ describe('the property editor', () => {
     );
     await pressButton('Save');
 
-    expect(listBodies('PATCH /properties/{id}')).toEqual([{ lat: 41.35, lng: -74.85 }]);
+    expect(api.listBodies('PATCH /properties/{id}')).toEqual([{ lat: 41.35, lng: -74.85 }]);
   });
 
   it('creates a private property with its hidden list in one request', async () => {
@@ -113,7 +113,7 @@ describe('the property editor', () => {
     await pressButton('Hide from Laurel Ridge Hosts');
     await pressButton('Save');
 
-    expect(listBodies('POST /properties')).toMatchObject([
+    expect(api.listBodies('POST /properties')).toMatchObject([
       { isPrivate: true, locationPrecision: 'county', hiddenCohostIds: [cohost.id] },
     ]);
   });

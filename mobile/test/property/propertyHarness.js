@@ -54,8 +54,6 @@ export async function openNewPropertyEditor() {
   await fillField('Title', 'Creekside Cottage');
 }
 
-export const listBodies = (route) => api.listRequests(route).map((request) => request.body);
-
 export function addPhotos(photoCount) {
   const assets = Array.from({ length: photoCount }, (value, index) => ({
     uri: `file:///cache/${index}.heic`,

@@ -4,7 +4,7 @@ import { api, setIsOnline } from '../support/appHarness';
 import { buildFixture } from '../support/fixtures';
 import { fillField, pressButton, pressDialogButton } from '../support/userActions';
 import { buildAction, buildProperty, buildSeekingProperty } from './propertyFixtures';
-import { listBodies, openAsOwner, openProperty, serveProperties } from './propertyHarness';
+import { openAsOwner, openProperty, serveProperties } from './propertyHarness';
 
 const STATUS_ROUTE = 'PUT /properties/{id}/status';
 
@@ -56,7 +56,7 @@ describe('publishing', () => {
 
     await pressButton('Publish');
 
-    expect(listBodies(STATUS_ROUTE)).toEqual([{ status: 'seeking' }]);
+    expect(api.listBodies(STATUS_ROUTE)).toEqual([{ status: 'seeking' }]);
     expect(screen.getByText('Seeking')).toBeOnTheScreen();
   });
 
@@ -72,7 +72,7 @@ describe('publishing', () => {
   it('is disabled while an edit is being sent', async () => {
     await openProperty(buildProperty());
     await queueBriefEdit();
-    api.respond('PATCH /properties/{id}', () => new Promise(() => {}));
+    api.deferResponse('PATCH /properties/{id}');
     await setIsOnline(true);
 
     await pressButton('Preview and publish');
@@ -112,7 +112,7 @@ describe('a property’s screen', () => {
 
     await pressDialogButton('Close search');
 
-    expect(listBodies(STATUS_ROUTE)).toEqual([{ status: 'closed' }]);
+    expect(api.listBodies(STATUS_ROUTE)).toEqual([{ status: 'closed' }]);
   });
 
   it('shows a search as seeking until its queued pause is sent', async () => {

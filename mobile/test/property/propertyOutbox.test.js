@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { api, relaunchApp, setIsOnline } from '../support/appHarness';
 import { fillField, pressButton } from '../support/userActions';
 import { buildProperty, OUTSIDE_REASON, OUTSIDE_REFUSAL, PIKE_ADDRESS } from './propertyFixtures';
-import { listBodies, openAsOwner, openNewPropertyEditor, serveProperties } from './propertyHarness';
+import { openAsOwner, openNewPropertyEditor, serveProperties } from './propertyHarness';
 
 async function saveNewPropertyOffline(addressLine) {
   await openNewPropertyEditor();
@@ -19,7 +19,7 @@ describe('the property editor offline', () => {
     expect(screen.getByRole('button', { name: /Creekside/ })).toHaveTextContent(/Waiting to send/);
     await setIsOnline(true);
 
-    expect(listBodies('POST /properties')).toMatchObject([{ id: expect.any(String) }]);
+    expect(api.listBodies('POST /properties')).toMatchObject([{ id: expect.any(String) }]);
     expect(screen.getAllByText('Creekside Cottage')).toHaveLength(1);
     expect(screen.queryByText('Waiting to send')).toBeNull();
   });
@@ -69,10 +69,10 @@ describe('the property editor offline', () => {
     await fillField('Address', PIKE_ADDRESS);
     await pressButton('Save');
 
-    expect(listBodies('POST /properties')[1]).toMatchObject({
+    expect(api.listBodies('POST /properties')[1]).toMatchObject({
       addressLine: PIKE_ADDRESS,
       brief: 'Weekend turnovers.',
     });
-    expect(listBodies('PATCH /properties/{id}')).toEqual([]);
+    expect(api.listBodies('PATCH /properties/{id}')).toEqual([]);
   });
 });

@@ -6,13 +6,7 @@ import { storedFileUris } from '../support/fileSystemMock';
 import { buildFixture } from '../support/fixtures';
 import { fillField, pressButton, pressDialogButton } from '../support/userActions';
 import { buildProperty } from './propertyFixtures';
-import {
-  addPhotos,
-  listBodies,
-  openNewPropertyEditor,
-  openProperty,
-  serveProperties,
-} from './propertyHarness';
+import { addPhotos, openNewPropertyEditor, openProperty, serveProperties } from './propertyHarness';
 
 const UPLOAD_ROUTE = 'POST /properties/{id}/photos';
 
@@ -57,7 +51,7 @@ describe('property photos', () => {
     await setIsOnline(true);
 
     expect(storedFileUris.size).toBe(0);
-    expect(listBodies('POST /properties')).toEqual([]);
+    expect(api.listBodies('POST /properties')).toEqual([]);
   });
 
   it('offers Settings when permission is denied, and still saves the property', async () => {
@@ -70,7 +64,7 @@ describe('property photos', () => {
     await pressButton('Save');
 
     expect(Linking.openSettings).toHaveBeenCalled();
-    expect(listBodies('POST /properties')).toHaveLength(1);
+    expect(api.listBodies('POST /properties')).toHaveLength(1);
   });
 
   it('shows the progress of an upload', async () => {
@@ -119,7 +113,7 @@ describe('property photos', () => {
     await pressButton('Options for photo 3');
     await pressButton('Make cover photo');
 
-    expect(listBodies('PUT /properties/{id}/photo-order')).toEqual([
+    expect(api.listBodies('PUT /properties/{id}/photo-order')).toEqual([
       { photoIds: [third.id, first.id, second.id] },
     ]);
   });

@@ -18,7 +18,7 @@ const openList = () => launchApp({ user: buildCohostUser(), path: '/cards' });
 
 describe('a list', () => {
   it('shows a skeleton during its first load', async () => {
-    api.respond(ROUTE, () => new Promise(() => {}));
+    api.deferResponse(ROUTE);
 
     await openList();
 

@@ -5,7 +5,6 @@ import { fillField, pressButton, pressControl, pressDialogButton } from '../supp
 import {
   buildAccount,
   launchAsStaff,
-  listBodies,
   reconnectDevice,
   respondWithItems,
   respondWithQueue,
@@ -70,7 +69,7 @@ describe('the reviews queue', () => {
     await pressButton('Reject review');
 
     expect(screen.getByText('Choose one.')).toBeOnTheScreen();
-    expect(listBodies(DECISION_ROUTE)).toEqual([]);
+    expect(api.listBodies(DECISION_ROUTE)).toEqual([]);
   });
 
   it('rejects with the text of the policy', async () => {
@@ -80,7 +79,7 @@ describe('the reviews queue', () => {
     await pressControl('radio', 'Advertising');
     await pressButton('Reject review');
 
-    expect(listBodies(DECISION_ROUTE)).toEqual([
+    expect(api.listBodies(DECISION_ROUTE)).toEqual([
       { status: 'rejected', version: 2, reason: 'Reviews can’t promote another business.' },
     ]);
   });
@@ -109,7 +108,7 @@ describe('the reports queue', () => {
     await fillField('Your own words', 'Repeated threats.');
     await pressButton('Suspend');
 
-    expect(listBodies(DECISION_ROUTE)).toEqual([
+    expect(api.listBodies(DECISION_ROUTE)).toEqual([
       { status: 'approved', action: 'suspend_cohost', reason: 'Repeated threats.', version: 1 },
     ]);
   });
@@ -121,7 +120,7 @@ describe('the reports queue', () => {
     await fillField('Your own words', 'An ordinary pitch.');
     await pressButton('Dismiss report');
 
-    expect(listBodies(DECISION_ROUTE)).toEqual([
+    expect(api.listBodies(DECISION_ROUTE)).toEqual([
       { status: 'rejected', reason: 'An ordinary pitch.', version: 1 },
     ]);
   });

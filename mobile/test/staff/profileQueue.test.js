@@ -12,7 +12,6 @@ import { fillField, pressButton, pressControl } from '../support/userActions';
 import {
   buildStaffProfile,
   launchAsStaff,
-  listBodies,
   reconnectDevice,
   respondWithQueue,
 } from './staffHarness';
@@ -87,7 +86,7 @@ describe('the profiles queue', () => {
     await pressControl('switch', 'Insurance verified');
     await pressButton('Approve');
 
-    expect(listBodies(DECISION_ROUTE)).toEqual([
+    expect(api.listBodies(DECISION_ROUTE)).toEqual([
       { status: 'approved', version: 3, isInsuranceVerified: true },
     ]);
   });
@@ -99,7 +98,7 @@ describe('the profiles queue', () => {
     await pressButton('Reject profile');
 
     expect(screen.getByText('This is required.')).toBeOnTheScreen();
-    expect(listBodies(DECISION_ROUTE)).toEqual([]);
+    expect(api.listBodies(DECISION_ROUTE)).toEqual([]);
   });
 
   it('rejects with the preset followed by the typed text', async () => {
@@ -109,7 +108,7 @@ describe('the profiles queue', () => {
     await pressControl('radio', 'References');
     await pressButton('Reject profile');
 
-    expect(listBodies(DECISION_ROUTE)).toEqual([
+    expect(api.listBodies(DECISION_ROUTE)).toEqual([
       {
         status: 'rejected',
         version: 3,
@@ -134,7 +133,7 @@ describe('the profiles queue', () => {
     await setIsOnline(true);
 
     expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
-    expect(listBodies(DECISION_ROUTE)).toEqual([]);
+    expect(api.listBodies(DECISION_ROUTE)).toEqual([]);
   });
 
   it('stores neither items nor typed reasons on the device', async () => {
@@ -167,7 +166,7 @@ describe('a profile that changes while it is open', () => {
     await pressButton('Show the new version');
     await pressButton('Approve');
 
-    expect(listBodies(DECISION_ROUTE)).toEqual([{ status: 'approved', version: 4 }]);
+    expect(api.listBodies(DECISION_ROUTE)).toEqual([{ status: 'approved', version: 4 }]);
   });
 
   it('keeps the typed reason through a version conflict', async () => {

@@ -12,8 +12,6 @@ export function respondWithQueue(queueName, items) {
   respondWithItems(`GET /staff/${queueName}`, items, { counts });
 }
 
-export const listBodies = (route) => api.listRequests(route).map((request) => request.body);
-
 /** Causes a background refetch, as a returning connection does. */
 export async function reconnectDevice() {
   await setIsOnline(false);

@@ -6,7 +6,6 @@ import {
   buildAccount,
   buildStaffProfile,
   launchAsStaff,
-  listBodies,
   reconnectDevice,
   respondWithItems,
 } from './staffHarness';
@@ -39,7 +38,7 @@ describe('co-host tools', () => {
 
     await pressControl('switch', 'Ratings checked');
 
-    expect(listBodies('PATCH /staff/cohosts/{id}/verification')).toEqual([
+    expect(api.listBodies('PATCH /staff/cohosts/{id}/verification')).toEqual([
       { verified: true, version: 3 },
     ]);
   });
@@ -61,7 +60,7 @@ describe('co-host tools', () => {
     await fillField('Your own words', 'Forged certificate.');
     await pressButton('Suspend');
 
-    expect(listBodies('POST /staff/cohosts/{id}/suspension')).toEqual([
+    expect(api.listBodies('POST /staff/cohosts/{id}/suspension')).toEqual([
       { reason: 'Forged certificate.' },
     ]);
   });
@@ -72,7 +71,7 @@ describe('co-host tools', () => {
     await pressButton('Reinstate co-host');
     await pressButton('Reinstate');
 
-    expect(listBodies('POST /staff/cohosts/{id}/reinstatement')).toEqual([{}]);
+    expect(api.listBodies('POST /staff/cohosts/{id}/reinstatement')).toEqual([{}]);
   });
 
   it('lists the decisions about one account', async () => {
@@ -113,7 +112,7 @@ describe('the town statistics editor', () => {
     await fillField('Occupancy', '47%');
     await pressButton('Save');
 
-    expect(listBodies(UPDATE_ROUTE)).toEqual([
+    expect(api.listBodies(UPDATE_ROUTE)).toEqual([
       { ...stats, listingCount: 1204, avgDailyRate: 438, occupancyPct: 47 },
     ]);
   });
@@ -162,7 +161,7 @@ describe('unclaimed properties', () => {
   it('adds one in the confirmed county', async () => {
     await addProperty('Wayne County');
 
-    expect(listBodies(CREATION_ROUTE)).toMatchObject([
+    expect(api.listBodies(CREATION_ROUTE)).toMatchObject([
       { title: 'Birch Cabin', addressLine: '12 Birch Ln, Hawley', county: 'Wayne' },
     ]);
   });
@@ -171,7 +170,7 @@ describe('unclaimed properties', () => {
     await addProperty('Another county');
 
     expect(screen.getByText('Outside our current area')).toBeOnTheScreen();
-    expect(listBodies(CREATION_ROUTE)).toEqual([]);
+    expect(api.listBodies(CREATION_ROUTE)).toEqual([]);
   });
 
   it('keeps the form when the address is a duplicate', async () => {

@@ -75,6 +75,25 @@ export class FakeApi {
     });
   }
 
+  /** Leaves the route's requests unanswered. Returns a function that answers them with a body. */
+  deferResponse(route) {
+    let sendResponse;
+    const response = new Promise((resolve) => (sendResponse = resolve));
+    this.respond(route, response);
+    return sendResponse;
+  }
+
+  /** Receives the route's requests, but loses each response. */
+  dropResponse(route) {
+    this.respond(route, ({ config }) => {
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    });
+  }
+
+  listBodies(route) {
+    return this.listRequests(route).map((request) => request.body);
+  }
+
   listRequests(route) {
     return this.requests.filter((request) => request.route === route);
   }

@@ -88,6 +88,13 @@ export function setIsOnline(isOnline) {
   });
 }
 
+/** Makes the server reject the session's token once, as it does after the session ends. */
+export async function rejectSessionToken() {
+  socketServer.connectionRefusal = { code: 'SESSION_REQUIRED' };
+  await runAndSettle(() => socketServer.socket.connect());
+  socketServer.connectionRefusal = null;
+}
+
 export const emitServerEvent = (eventName, payload) =>
   runAndSettle(() => socketServer.emitToClient(eventName, payload));
 

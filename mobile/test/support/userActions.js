@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { runAndSettle } from './appHarness';
+import { randomUUID } from 'node:crypto';
+import { api, runAndSettle } from './appHarness';
 
 async function pressElement(element) {
   await runAndSettle(() => {
@@ -23,4 +24,13 @@ export async function pressDialogButton(name) {
 export async function fillField(label, text) {
   const field = await screen.findByLabelText(label);
   await runAndSettle(() => fireEvent.changeText(field, text));
+}
+
+/** Completes the sign-in form that is on screen. */
+export async function signInAs(user) {
+  api.respond('POST /auth/verify', { token: randomUUID(), user });
+  api.respond('GET /me', user);
+  await fillField('E-mail', user.email);
+  await pressButton('Send me a code');
+  await fillField('6-digit code', '123456');
 }
