@@ -40,8 +40,8 @@ export const updatePropertyPrivacy = (propertyId, changes) =>
  * @param {CreatePrivateCopyDto} changes
  * @returns {Promise<OwnPropertyDto>}
  */
-export const createPrivateCopy = (propertyId, changes) =>
-  apiClient.post(`/properties/${propertyId}/private-copy`, changes);
+export const createPrivateCopy = (propertyId, changes, requestConfig) =>
+  apiClient.post(`/properties/${propertyId}/private-copy`, changes, requestConfig);
 
 /** @returns {Promise<PropertyCardDto>} */
 export const previewCard = (propertyId, params) =>
