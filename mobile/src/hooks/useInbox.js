@@ -13,6 +13,16 @@ const useConversations = () =>
 
 export const useUnreadCount = () => useConversations().firstPage?.totalUnreadCount ?? 0;
 
+/** False only when the whole inbox has loaded and has no conversation of this pair. */
+export function useMayHaveConversation({ propertyId, cohostId }) {
+  const { data, items, hasNextPage } = useConversations();
+  return (
+    !data ||
+    hasNextPage ||
+    items.some((summary) => summary.propertyId === propertyId && summary.cohostId === cohostId)
+  );
+}
+
 function applyPendingMessages(summary, allPendingItems) {
   const pendingItems = allPendingItems.filter(
     (item) => item.variables.conversationId === summary.id,

@@ -35,12 +35,22 @@ export function findInquiryRestriction(property, cohost, { requiresSeeking }) {
 }
 
 /** Notice props that say what an inquiry about `property` shows to `cohost`. */
-export function describeInquiryDisclosure(property, cohost) {
+export function describeInquiryDisclosure(property, cohost, { mayHaveConversation }) {
   if (property.revealedToCohostId === cohost.id) {
     return {
       icon: 'eye',
       title: 'They know it’s you',
       message: `You revealed this property to ${cohost.businessName}, so they see your name and its details.`,
+    };
+  }
+  // The server keeps no record of an ended reveal or of contact sharing that was turned off.
+  if (property.isPrivate && mayHaveConversation) {
+    return {
+      tone: 'warning',
+      icon: 'eye',
+      title: 'They may know it’s you',
+      message:
+        'They’ll see “Private owner”. If you ever revealed this property or shared your contact with them, they already know who you are.',
     };
   }
   return property.isPrivate

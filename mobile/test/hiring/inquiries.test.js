@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { api, launchApp, relaunchApp, setIsOnline, socketServer } from '../support/appHarness';
 import { buildCohostSummary, buildCohostUser, buildFixture, buildOwner } from '../support/fixtures';
-import { fillField, pressButton, pressControl } from '../support/userActions';
+import { fillField, pressButton, pressControl, signInAs } from '../support/userActions';
 
 const OWNER = buildOwner();
 const COHOST = buildFixture('CohostDto', buildCohostSummary());
@@ -35,21 +35,17 @@ async function openInquiry(properties, { user = OWNER, path = QUOTE_PATH } = {})
   await launchApp({ user, path });
 }
 
-const listQuoteRequests = () => api.listRequests('POST /quote-requests').map(({ body }) => body);
+const listQuoteRequests = () => api.listBodies('POST /quote-requests');
 const getSendButton = () => screen.getByRole('button', { name: /^Send (request|message)$/ });
 
 describe('requesting a quote', () => {
   it('continues the request of a visitor after sign-in', async () => {
     const property = buildProperty();
     serveProperties([property]);
-    api.respond('POST /auth/verify', { token: 'token-1', user: OWNER });
-    api.respond('GET /me', OWNER);
     await launchApp({ path: `/cohosts/${COHOST.id}` });
 
     await pressButton('Request quote');
-    await fillField('E-mail', OWNER.email);
-    await pressButton('Send me a code');
-    await fillField('6-digit code', '123456');
+    await signInAs(OWNER);
     await fillField('Note', NOTE);
     await pressButton('Send request');
 
@@ -116,6 +112,20 @@ describe('requesting a quote', () => {
     await openInquiry([buildProperty({ isPrivate: true, revealedToCohostId })]);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('promises no anonymity toward a co-host with an earlier conversation', async () => {
+    const property = buildProperty({ isPrivate: true });
+    const summary = buildFixture('ConversationSummaryDto', {
+      propertyId: property.id,
+      cohostId: COHOST.id,
+    });
+    api.respond('GET /conversations', buildFixture('ConversationPageDto', { items: [summary] }));
+
+    await openInquiry([property]);
+
+    expect(await screen.findByText('They may know it’s you')).toBeOnTheScreen();
+    expect(screen.queryByText('You stay anonymous')).toBeNull();
   });
 
   it('adds the owner role to a co-host and continues', async () => {

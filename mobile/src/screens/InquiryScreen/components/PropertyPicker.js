@@ -10,6 +10,7 @@ import {
   TextButton,
 } from '../../../components/ui';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useMayHaveConversation } from '../../../hooks/useInbox';
 import { sizes } from '../../../theme';
 import { formatPropertySummary } from '../../../utils/formatOwnProperty';
 import { joinDetails } from '../../../utils/formatText';
@@ -17,6 +18,10 @@ import { describeInquiryDisclosure, findInquiryRestriction } from '../../../util
 
 function PropertyOption({ kind, cohost, property, isSelected, onSelect }) {
   const navigation = useAppNavigation();
+  const mayHaveConversation = useMayHaveConversation({
+    propertyId: property.id,
+    cohostId: cohost.id,
+  });
   const restriction = findInquiryRestriction(property, cohost, kind);
   const tile = property.isPrivate ? { icon: 'lock-closed', tone: 'private' } : { icon: 'home' };
   const notice = restriction
@@ -28,7 +33,7 @@ function PropertyOption({ kind, cohost, property, isSelected, onSelect }) {
           onPress: () => navigation.navigate(restriction.fixRouteName, { propertyId: property.id }),
         },
       }
-    : describeInquiryDisclosure(property, cohost);
+    : describeInquiryDisclosure(property, cohost, { mayHaveConversation });
 
   return (
     <>
