@@ -1,17 +1,13 @@
-import { deleteCurrentUser } from '../api/users';
-import { eraseSession } from '../services/session';
+import { deleteAccount } from '../services/session';
 import { showSuccessToast } from '../services/toasts';
 import { requestConfirmation } from '../stores/dialogStore';
 import { useOnlineMutation } from './useOnlineMutation';
 
-async function deleteAccount() {
-  await deleteCurrentUser();
-  await eraseSession();
-  showSuccessToast('Your account has been deleted.');
-}
-
 export function useAccountDeletion() {
-  const { mutate, isPending } = useOnlineMutation(deleteAccount);
+  const { mutate, isPending } = useOnlineMutation(async () => {
+    await deleteAccount();
+    showSuccessToast('Your account has been deleted.');
+  });
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({

@@ -1,6 +1,7 @@
 // Opens and closes everything that belongs to one account: token, cache, outbox and drafts.
 import { Image } from 'expo-image';
 import { deleteSession } from '../api/auth';
+import { deleteCurrentUser } from '../api/users';
 import { queryKeys } from '../constants/queryKeys';
 import { deleteSecret, readSecret, writeSecret } from '../platform/secretStorage';
 import { eraseAccountStorage, loadDraftStore, loadOutboxStore } from '../stores/accountStores';
@@ -15,6 +16,7 @@ import { showToast } from './toasts';
 const SESSION_KEY = 'pinekey.session';
 const VISITOR_ID = 'visitor';
 
+let deletionRequestToken = null;
 let queryPersistence;
 
 async function openAccount({ token, user }) {
@@ -69,9 +71,13 @@ export async function saveUser(user) {
   }
 }
 
-/** Keeps the cache, outbox and drafts for that account's next sign-in. */
+/** Keeps the cache, outbox and drafts for that account's next sign-in, unless it was deleted. */
 export async function expireSession(rejectedToken) {
   if (rejectedToken !== useSessionStore.getState().token) {
+    return;
+  }
+  if (rejectedToken === deletionRequestToken) {
+    await eraseSession();
     return;
   }
   closeAccount();
@@ -96,4 +102,17 @@ export function signOut() {
   // Signing out works offline too; the server then ends the session after its idle timeout.
   deleteSession().catch(() => {});
   return eraseSession();
+}
+
+/** The server can reject the token before its answer arrives, or the answer can be lost. */
+export async function deleteAccount() {
+  const { token } = useSessionStore.getState();
+  deletionRequestToken = token;
+  try {
+    await deleteCurrentUser();
+  } catch (error) {
+    deletionRequestToken = error.isConnectionError ? token : null;
+    throw error;
+  }
+  await expireSession(token);
 }

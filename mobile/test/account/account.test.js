@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { Button } from '../../src/components/ui';
-import { api, launchApp, pushService, readDeviceStorage, setIsOnline } from '../support/appHarness';
+import {
+  api,
+  launchApp,
+  pushService,
+  readDeviceStorage,
+  rejectSessionToken,
+  setIsOnline,
+} from '../support/appHarness';
 import { buildCohostUser, buildFixture, buildOwner } from '../support/fixtures';
 import { fillField, pressButton, pressControl, pressDialogButton } from '../support/userActions';
 
@@ -160,6 +167,20 @@ describe('account deletion', () => {
 
     expect(screen.getByText('This needs a connection. Nothing has changed yet.')).toBeOnTheScreen();
   });
+
+  it.each(['deferResponse', 'dropResponse'])(
+    'leaves nothing when the token is rejected before any response (%s)',
+    async (methodName) => {
+      const user = buildOwner();
+      api[methodName]('DELETE /me');
+      await launchAccount('/delete', user);
+      await deleteAccount();
+
+      await rejectSessionToken();
+
+      expect(await readDeviceStorage()).not.toContain(user.id);
+    },
+  );
 
   it('keeps the session when the server fails', async () => {
     api.fail('DELETE /me');
