@@ -13,8 +13,7 @@ export const listConversations = (params) => apiClient.get('/conversations', { p
  * @param {CreateConversationDto} body
  * @returns {Promise<ConversationDto>}
  */
-export const createConversation = (body, requestConfig) =>
-  apiClient.post('/conversations', body, requestConfig);
+export const createConversation = (body) => apiClient.post('/conversations', body);
 
 /** @returns {Promise<ConversationDto>} */
 export const getConversation = (conversationId) =>

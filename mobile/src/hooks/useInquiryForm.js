@@ -48,10 +48,7 @@ export function useInquiryForm({ kind, cohost, properties }) {
       cohostName: cohost.businessName,
     });
     showWriteToast(outcome, kind.sentText);
-    if (!navigation.isFocused()) {
-      return;
-    }
-    if (outcome.isSent) {
+    if (outcome.result && navigation.isFocused()) {
       navigation.replace(RouteName.CONVERSATION, { conversationId: outcome.result.conversationId });
     } else {
       navigation.goBack();

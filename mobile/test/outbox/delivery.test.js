@@ -96,7 +96,7 @@ describe('the outbox', () => {
 
   it('continues after a delivered item whose cache update throws', async () => {
     const logError = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
-    const send = jest.fn();
+    const send = jest.fn().mockResolvedValue({});
     const onSent = jest.fn().mockRejectedValueOnce(new TypeError());
 
     await enqueueWrites(await loadOutbox({ send, onSent }), { name: 'a' }, { name: 'b' });
@@ -105,11 +105,24 @@ describe('the outbox', () => {
     expect(logError).toHaveBeenCalledTimes(1);
   });
 
+  it('completes an item whose replay has no body, without caching that', async () => {
+    const onSent = jest.fn();
+    const outbox = await loadOutbox({ send: async () => '', onSent });
+
+    await enqueueWrites(outbox, { name: 'a' });
+
+    expect(onSent).not.toHaveBeenCalled();
+    expect(outbox.items).toEqual([]);
+  });
+
   it.each(['send', 'onSent'])(
     'leaves the next session’s items in storage when stopped during %s',
     async (stepName) => {
       const step = createDeferred();
-      const stoppedOutbox = await loadOutbox({ send: jest.fn(), [stepName]: () => step.promise });
+      const stoppedOutbox = await loadOutbox({
+        send: async () => ({}),
+        [stepName]: () => step.promise,
+      });
       await enqueueWrites(stoppedOutbox, { name: 'a' });
       stoppedOutbox.stop();
       setIsDeviceOnline(false);

@@ -131,7 +131,8 @@ export class Outbox {
     }
     try {
       // The cache is updated first, so the pending change never disappears from the screen.
-      await onSent(result, item.variables);
+      // A replay has no body once the server has erased the first response.
+      await (result ? onSent(result, item.variables) : refreshQueries());
     } catch (error) {
       // The server has the write, so the item must not block the queue.
       console.error(`onSent failed for type=${item.type}`, error);

@@ -41,7 +41,7 @@ export const HIRING_OPERATIONS = {
     ...INQUIRY_WRITE,
     // Both steps are idempotent, so a retry after the first one duplicates nothing.
     send: async ({ cohostId, propertyId, note }, requestConfig, clientId) => {
-      const conversation = await createConversation({ cohostId, propertyId }, requestConfig);
+      const conversation = await createConversation({ cohostId, propertyId });
       return sendMessage({ conversationId: conversation.id, clientId, body: note });
     },
     getLabel: ({ cohostName }) => `Message to ${cohostName}`,
