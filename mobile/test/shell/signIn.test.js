@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { api, launchApp } from '../support/appHarness';
+import { BackHandler } from 'react-native';
+import { api, launchApp, runAndSettle } from '../support/appHarness';
 import { buildOwner } from '../support/fixtures';
 import { fillField, pressButton, pressControl } from '../support/userActions';
 
@@ -59,6 +60,15 @@ describe('sign-in by e-mail code', () => {
     await enterCode();
 
     expect(await screen.findByRole('button', { name: 'Send a new code' })).toBeEnabled();
+  });
+
+  it('returns from the code to the address on the system back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await requestCode();
+
+    await runAndSettle(addListener.mock.lastCall[1]);
+
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('dana@example.com');
   });
 
   it('disables resending during the countdown', async () => {

@@ -4,6 +4,7 @@ import { Button, Row, Text, TextButton } from '../../../components/ui';
 import { ErrorCode } from '../../../generated/api-enums';
 import { useCountdown } from '../../../hooks/useCountdown';
 import { useCodeRequest, useCodeSignIn } from '../../../hooks/useSignIn';
+import { useSystemBack } from '../../../hooks/useSystemBack';
 import { showErrorToast, showSuccessToast } from '../../../services/toasts';
 import { getErrorReason } from '../../../utils/errors';
 import { useStyles } from '../SignInScreen.styles';
@@ -19,6 +20,7 @@ export function CodeStep({ email, onChangeEmail }) {
   const [sentAt, setSentAt] = useState(Date.now);
   const resendSeconds = useCountdown(sentAt + RESEND_DELAY_MS);
   const isExpired = signIn.error?.code === ErrorCode.SIGN_IN_CODE_EXPIRED;
+  useSystemBack(true, onChangeEmail);
 
   function handleChangeText(text) {
     // Pasted text can hold spaces or words around the digits.
