@@ -8,8 +8,19 @@ export function useAppNavigation() {
   return useMemo(() => {
     const openTab = (tabName, params) =>
       navigation.dispatch(StackActions.popTo(RouteName.TABS, { screen: tabName, params }));
-    const goBack = () =>
-      navigation.canGoBack() ? navigation.goBack() : openTab(RouteName.EXPLORE);
+
+    function goBack() {
+      // A slow save can finish after the user has left, and must not close the screen now in view.
+      if (!navigation.isFocused()) {
+        return;
+      }
+      if (navigation.canGoBack()) {
+        navigation.goBack();
+      } else {
+        openTab(RouteName.EXPLORE);
+      }
+    }
+
     return { ...navigation, openTab, goBack };
   }, [navigation]);
 }

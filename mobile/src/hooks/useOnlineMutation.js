@@ -3,6 +3,7 @@ import { ApiError } from '../api/ApiError';
 import { refreshQueries } from '../services/queryClient';
 import { showErrorToast } from '../services/toasts';
 import { useConnectionStore } from '../stores/connectionStore';
+import { useSessionStore } from '../stores/sessionStore';
 
 async function sendImmediately(sendRequest) {
   if (!useConnectionStore.getState().isDeviceOnline) {
@@ -26,9 +27,16 @@ async function sendImmediately(sendRequest) {
  * it has taken effect: publishing, privacy, reveals, contact sharing, accepting a pitch, deletions
  * and staff decisions. It shows a failure as a toast and refetches what is on screen.
  */
-export function useOnlineMutation(sendRequest, options) {
+export function useOnlineMutation(sendRequest, { onSuccess, ...options } = {}) {
+  const token = useSessionStore((state) => state.token);
   return useMutation({
     mutationFn: (variables) => sendImmediately(() => sendRequest(variables)),
+    onSuccess: (result, variables) => {
+      // After a sign-out, the cache belongs to a visitor or to another account.
+      if (token === useSessionStore.getState().token) {
+        onSuccess?.(result, variables);
+      }
+    },
     onError: showErrorToast,
     onSettled: (result, error) => (error?.isConnectionError ? undefined : refreshQueries()),
     ...options,

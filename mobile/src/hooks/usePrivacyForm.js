@@ -54,10 +54,10 @@ export function usePrivacyForm(savedProperty) {
     });
     showSuccessToast(isFreshCopy ? 'Your private copy is ready' : 'Privacy settings saved');
     allowLeaving();
-    if (isFreshCopy) {
+    if (isFreshCopy && navigation.isFocused()) {
       navigation.openTab(RouteName.PROPERTIES);
       navigation.navigate(RouteName.PROPERTY, { propertyId });
-    } else if (navigation.isFocused()) {
+    } else {
       navigation.goBack();
     }
   });

@@ -28,9 +28,7 @@ export function usePublication(propertyId) {
     onSuccess: (property) => {
       cacheProperty(property);
       showSuccessToast('Your search is live');
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      navigation.goBack();
     },
   });
 }

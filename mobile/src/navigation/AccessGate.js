@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { ErrorBoundary, Screen, ScrollBody } from '../components/layout';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { NotFoundScreen } from '../screens/NotFoundScreen';
 import { SignInScreen } from '../screens/SignInScreen';
@@ -24,7 +25,17 @@ function AccessGate({ definition, children }) {
 export const buildScreenProps = (definition) => ({
   name: definition.name,
   component: definition.component,
-  layout: ({ children }) => <AccessGate definition={definition}>{children}</AccessGate>,
+  layout: ({ children }) => (
+    <ErrorBoundary
+      renderFrame={(content) => (
+        <Screen title={definition.title}>
+          <ScrollBody>{content}</ScrollBody>
+        </Screen>
+      )}
+    >
+      <AccessGate definition={definition}>{children}</AccessGate>
+    </ErrorBoundary>
+  ),
   // A native modal would cover the root's sheets, dialogs and toasts on iOS.
   options: {
     title: definition.title,

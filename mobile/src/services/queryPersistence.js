@@ -13,8 +13,9 @@ const MAX_STORED_PAGE_COUNT = 3;
 // Android cannot read an AsyncStorage value above 2 MB.
 const MAX_STORED_CHARACTER_COUNT = 900_000;
 
-// A query whose last refetch failed still has data worth keeping.
-const shouldDehydrateQuery = (query) => query.state.data !== undefined && !query.meta?.isMemoryOnly;
+// A query whose last refetch failed still has data worth keeping, unless the server refused it.
+const shouldDehydrateQuery = (query) =>
+  query.state.data !== undefined && !query.meta?.isMemoryOnly && !query.state.error?.isRefusal;
 
 function toStoredQuery(query) {
   const { pages, pageParams } = query.state.data ?? {};

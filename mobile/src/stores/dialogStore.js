@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export const useDialogStore = create(() => ({ dialog: null }));
@@ -10,6 +11,8 @@ export const useDialogStore = create(() => ({ dialog: null }));
  */
 export function requestConfirmation(options) {
   closeDialog(false);
+  // A phone's keyboard would cover the dialog's buttons, and consume the first tap on them.
+  Keyboard.dismiss();
   return new Promise((resolve) => useDialogStore.setState({ dialog: { ...options, resolve } }));
 }
 

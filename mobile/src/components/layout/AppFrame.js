@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { defineStyles, useTheme } from '../../theme';
 import { DialogHost } from '../ui/DialogHost';
 import { ToastHost } from '../ui/ToastHost';
+import { ErrorBoundary } from './ErrorBoundary';
 
 /** Centres the app in a wide window, and draws dialogs and toasts above every screen. */
 export function AppFrame({ children }) {
@@ -12,7 +13,7 @@ export function AppFrame({ children }) {
     <View style={styles.window}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <View style={styles.column}>
-        {children}
+        <ErrorBoundary>{children}</ErrorBoundary>
         <DialogHost />
         <ToastHost />
       </View>

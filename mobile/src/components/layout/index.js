@@ -1,5 +1,6 @@
 export * from './ConnectionBanner';
 export * from './EmptyState';
+export * from './ErrorBoundary';
 export * from './ErrorState';
 export * from './PagedList';
 export * from './QueryContent';

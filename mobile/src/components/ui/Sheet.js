@@ -1,4 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,6 +40,13 @@ export function Sheet({ isOpen, onClose, title, isFullHeight = false, footer, ch
   }, [isOpen]);
 
   useEffect(() => (isOpen ? addDismissListener(onClose) : undefined), [isOpen, onClose]);
+
+  // The sheet renders at the root, so it would stay above a screen that a notification opens.
+  const navigation = useNavigation();
+  useEffect(
+    () => (isOpen ? navigation.addListener('blur', onClose) : undefined),
+    [isOpen, navigation, onClose],
+  );
 
   function handleDismiss() {
     if (isPresentedRef.current) {

@@ -7,9 +7,7 @@ import { useUnclaimedPropertyForm } from '../../hooks/useUnclaimedPropertyForm';
 
 export function StaffNewPropertyScreen() {
   const navigation = useAppNavigation();
-  const { form, address, submitForm } = useUnclaimedPropertyForm(
-    () => navigation.isFocused() && navigation.goBack(),
-  );
+  const { form, address, submitForm } = useUnclaimedPropertyForm(navigation.goBack);
   return (
     <Screen
       title="New unclaimed property"

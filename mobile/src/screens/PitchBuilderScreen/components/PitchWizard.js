@@ -55,10 +55,7 @@ export function PitchWizard({ lead, profile, onChangeLead }) {
       showStep(stepNumber + 1);
     } else if (await confirmWarnings(listPitchWarnings(values))) {
       showWriteToast(await sendPitch(values), 'Pitch sent');
-      // The user can close the builder while a slow request is in flight.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      navigation.goBack();
     }
   });
 

@@ -20,9 +20,7 @@ export function TownStatsForm({ town }) {
 
   function closeEditor() {
     allowLeaving();
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    navigation.goBack();
   }
 
   const submitForm = useFormSubmit(form, (values) => update.mutateAsync(values).then(closeEditor));
