@@ -6,7 +6,12 @@ import { configureApiClient } from '../api/client';
 import { watchConnectivity } from '../services/connectivity';
 import { refreshQueries } from '../services/queryClient';
 import { reconnectSocket } from '../services/realtime';
-import { closeAccount, expireSession, restoreSession } from '../services/session';
+import {
+  closeAccount,
+  expireSession,
+  restoreSession,
+  watchStoredSession,
+} from '../services/session';
 import { useSessionStore } from '../stores/sessionStore';
 import { useSettingsStore } from '../stores/settingsStore';
 import { fontAssets } from '../theme';
@@ -41,6 +46,8 @@ export function useAppStartup({ apiUrl }) {
       closeAccount();
     };
   }, [apiUrl]);
+
+  useEffect(() => (isReady ? watchStoredSession() : undefined), [isReady]);
 
   return isReady;
 }

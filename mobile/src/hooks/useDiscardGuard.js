@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { addUnloadGuard } from '../platform/unloadGuard';
 import { requestConfirmation } from '../stores/dialogStore';
 
 /**
@@ -24,6 +25,8 @@ export function useDiscardGuard(hasUnsavedChanges) {
       navigation.dispatch(data.action);
     }
   });
+
+  useEffect(() => (hasUnsavedChanges ? addUnloadGuard() : undefined), [hasUnsavedChanges]);
 
   return function allowLeaving() {
     isLeavingAllowedRef.current = true;

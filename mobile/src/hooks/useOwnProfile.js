@@ -16,15 +16,16 @@ import { useScreenQuery } from './useScreenQuery';
 
 /** `data` is an OwnProfile, or null for a user who has not started one. */
 export function useOwnProfile() {
-  const user = useCurrentUser();
+  const hasProfile = useCurrentUser()?.cohostId !== null;
   const outboxItems = useOutboxItems(
     (item) => isProfileUpdateItem(item) || isProfileSubmissionItem(item),
   );
   const query = useScreenQuery({
     queryKey: queryKeys.ownProfile,
     queryFn: async () => toCachedProfile(await getOwnProfile()),
+    enabled: hasProfile,
     // The session already says that there is no profile, so one can be started offline.
-    initialData: user?.cohostId === null ? null : undefined,
+    initialData: hasProfile ? undefined : null,
     initialDataUpdatedAt: 0,
     notifyOnChangeProps: 'all',
   });

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { RouteName } from '../constants/routeNames';
 import { useUnreadCount } from '../hooks/useInbox';
+import { TAB_BACK_BEHAVIOR } from '../platform/tabBackBehavior';
 import { buildScreenProps } from './AccessGate';
 import { FloatingTabBar } from './FloatingTabBar';
 import { TAB_ROUTES } from './routes';
@@ -14,7 +15,11 @@ function TabBar(props) {
 
 export function TabNavigator() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      backBehavior={TAB_BACK_BEHAVIOR}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TAB_ROUTES.map((definition) => (
         <Tab.Screen key={definition.name} {...buildScreenProps(definition)} />
       ))}

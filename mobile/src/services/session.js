@@ -4,7 +4,13 @@ import { deleteSession } from '../api/auth';
 import { deleteCurrentUser } from '../api/users';
 import { queryKeys } from '../constants/queryKeys';
 import { deleteSecret, readSecret, writeSecret } from '../platform/secretStorage';
-import { eraseAccountStorage, loadDraftStore, loadOutboxStore } from '../stores/accountStores';
+import { addStorageListener } from '../platform/storageListener';
+import {
+  eraseAccountStorage,
+  loadDraftStore,
+  loadOutboxStore,
+  watchAccountStore,
+} from '../stores/accountStores';
 import { closeDialog } from '../stores/dialogStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { OUTBOX_OPERATIONS } from './outbox/operations';
@@ -18,6 +24,7 @@ const VISITOR_ID = 'visitor';
 
 let deletionRequestToken = null;
 let queryPersistence;
+let storeUnsubscribers = [];
 
 async function openAccount({ token, user }) {
   const [outboxStore, draftStore, persistence] = await Promise.all([
@@ -26,6 +33,7 @@ async function openAccount({ token, user }) {
     startQueryPersistence(user.id),
   ]);
   queryPersistence = persistence;
+  storeUnsubscribers = [outboxStore, draftStore].map(watchAccountStore);
   const outbox = new Outbox(outboxStore, OUTBOX_OPERATIONS);
   useSessionStore.setState({ token, user, outbox, draftStore });
 }
@@ -38,6 +46,7 @@ async function openVisitorCache() {
 export function closeAccount() {
   const { outbox, endedSessionCount } = useSessionStore.getState();
   outbox?.stop();
+  storeUnsubscribers.forEach((unsubscribe) => unsubscribe());
   queryPersistence?.stop();
   queryClient.clear();
   closeDialog(false);
@@ -61,6 +70,22 @@ export async function startSession(session) {
   queryClient.setQueryData(queryKeys.currentUser, session.user);
   refreshQueries();
 }
+
+async function adoptStoredSession() {
+  const session = JSON.parse(await readSecret(SESSION_KEY));
+  const { token } = useSessionStore.getState();
+  if (token && token !== session?.token) {
+    closeAccount();
+    await queryPersistence.erase();
+    await openVisitorCache();
+  }
+  if (session && session.token !== token) {
+    await startSession(session);
+  }
+}
+
+/** Follows a sign-in or sign-out in another browser tab. Returns a function that stops watching. */
+export const watchStoredSession = () => addStorageListener(SESSION_KEY, adoptStoredSession);
 
 /** Stores a newer copy of the signed-in user. */
 export async function saveUser(user) {

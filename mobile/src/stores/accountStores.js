@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { addStorageListener } from '../platform/storageListener';
+import { createStoreStorage } from '../platform/storeStorage';
 
 export const buildAccountStorageKey = (userId, name) => `pinekey:account:${userId}:${name}`;
 
@@ -8,11 +10,11 @@ export const buildAccountStorageKey = (userId, name) => `pinekey:account:${userI
  * Loads a store that persists under one account's key. A change to a stored shape needs a
  * higher `version` and a tested `migrate` function.
  */
-async function loadAccountStore(userId, { name, initialState, ...persistOptions }) {
+async function loadAccountStore(userId, { name, toEntries, fromEntries, ...persistOptions }) {
   const store = createStore(
-    persist(() => initialState, {
+    persist(() => fromEntries([]), {
       name: buildAccountStorageKey(userId, name),
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createStoreStorage({ toEntries, fromEntries }),
       skipHydration: true,
       ...persistOptions,
     }),
@@ -22,10 +24,27 @@ async function loadAccountStore(userId, { name, initialState, ...persistOptions 
 }
 
 export const loadOutboxStore = (userId) =>
-  loadAccountStore(userId, { name: 'outbox', version: 1, initialState: { items: [] } });
+  loadAccountStore(userId, {
+    name: 'outbox',
+    version: 1,
+    toEntries: ({ items }) => items.map((item) => [item.id, item]),
+    fromEntries: (entries) => ({ items: entries.map(([, item]) => item) }),
+  });
 
 export const loadDraftStore = (userId) =>
-  loadAccountStore(userId, { name: 'drafts', version: 1, initialState: { draftByKey: {} } });
+  loadAccountStore(userId, {
+    name: 'drafts',
+    version: 1,
+    toEntries: ({ draftByKey }) => Object.entries(draftByKey),
+    fromEntries: (entries) => ({ draftByKey: Object.fromEntries(entries) }),
+  });
+
+/**
+ * Reloads a store when another browser tab changes it. Returns a function that stops watching.
+ * Two tabs can then send one outbox item; the server applies its id once.
+ */
+export const watchAccountStore = (store) =>
+  addStorageListener(store.persist.getOptions().name, store.persist.rehydrate);
 
 export async function eraseAccountStorage(userId) {
   const keys = await AsyncStorage.getAllKeys();

@@ -5,6 +5,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IsInSheetContext } from '../../context/IsInSheetContext';
 import { addDismissListener } from '../../platform/dismissListener';
+import { useFocusTrap } from '../../platform/useFocusTrap';
 import { defineStyles, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -25,6 +26,7 @@ export function Sheet({ isOpen, onClose, title, isFullHeight = false, footer, ch
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
+  const dialogRef = useFocusTrap(isOpen);
   const isPresentedRef = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomClearance = footer ? footerHeight : insets.bottom;
@@ -71,7 +73,7 @@ export function Sheet({ isOpen, onClose, title, isFullHeight = false, footer, ch
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <View role="dialog" aria-label={title} aria-modal style={styles.dialog}>
+      <View ref={dialogRef} role="dialog" aria-label={title} aria-modal style={styles.dialog}>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.content, { paddingBottom: bottomClearance + spacing.xl }]}>
             <Row justify="space-between">

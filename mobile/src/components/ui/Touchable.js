@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { PRESSABLE_KEY_PROPS } from '../../platform/pressableKeyProps';
 
 /** The base of every control: a button that shows when it is pressed or disabled. */
 export function Touchable({ label, onPress, isDisabled = false, style, ...pressableProps }) {
@@ -9,6 +10,7 @@ export function Touchable({ label, onPress, isDisabled = false, style, ...pressa
       disabled={isDisabled}
       onPress={() => onPress?.()}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      {...PRESSABLE_KEY_PROPS}
       {...pressableProps}
     />
   );

@@ -1,0 +1,1 @@
+export const PRESSABLE_KEY_PROPS = {};
