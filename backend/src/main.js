@@ -7,7 +7,7 @@ async function startServer() {
   const config = parseEnvironment(process.env);
   const app = await createApplication({ config, externalServices: PRODUCTION_SERVICES });
   app.enableShutdownHooks();
-  await app.listen(config.PORT);
+  await app.listen(config.PORT, config.LISTEN_ADDRESS);
 }
 
 startServer().catch(exitWithError);

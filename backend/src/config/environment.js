@@ -1,6 +1,16 @@
 import 'reflect-metadata';
 import { Expose, plainToInstance, Transform, Type } from 'class-transformer';
-import { IsInt, IsNotEmpty, Matches, Max, Min, MinLength, validateSync } from 'class-validator';
+import {
+  IsInt,
+  IsIP,
+  IsNotEmpty,
+  IsOptional,
+  Matches,
+  Max,
+  Min,
+  MinLength,
+  validateSync,
+} from 'class-validator';
 import { StartupError } from './startup-error';
 
 const removeTrailingSlashes = (url) => url?.replace(/\/+$/, '');
@@ -19,6 +29,12 @@ class Environment {
   @Min(0)
   @IsInt()
   PORT = 3000;
+
+  /** By default, the server listens on every interface. */
+  @Expose()
+  @IsOptional()
+  @IsIP(undefined, { message: '$property must be an IP address' })
+  LISTEN_ADDRESS;
 
   @Expose()
   @Transform(({ value }) => removeTrailingSlashes(value))
