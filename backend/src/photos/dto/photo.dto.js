@@ -18,6 +18,10 @@ export class PhotoQueryDto {
   @EnumField(PhotoSize, { isOptional: true })
   size = PhotoSize.FULL;
 
-  @StringField({ isOptional: true, description: 'Absent for a public logo or portfolio photo.' })
+  @StringField({
+    isOptional: true,
+    maxLength: 1_000,
+    description: 'Absent for a public logo or portfolio photo.',
+  })
   signature;
 }
