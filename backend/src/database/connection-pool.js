@@ -9,6 +9,8 @@ export const SESSION_OPTIONS = '-c jit=off';
 const CONNECTION_TIMEOUT_MS = 5_000;
 // Closing a connection discards its prepared statements and plans.
 const IDLE_TIMEOUT_MS = 5 * 60_000;
+// Without TCP keepalive, a connection to an unreachable host would wait indefinitely.
+const KEEPALIVE_DELAY_MS = 10_000;
 // Connection exception, transaction rollback, insufficient resources, operator intervention.
 const TRANSIENT_SQLSTATE_CLASSES = ['08', '40', '53', '57'];
 
@@ -24,6 +26,8 @@ export function createPool(poolOptions) {
   const pool = new pg.Pool({
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
     options: SESSION_OPTIONS,
     pipeline: true,
     types,
