@@ -2,24 +2,20 @@ import { once } from 'node:events';
 import { Agent, get, request as createRequest } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { createUser } from './factories';
-import { findClosedPort } from './support/closed-port';
-import { runEntryPoint } from './support/entry-point';
+import { startServerProcess } from './faults/server-processes';
 import { connectSocket, waitForEvent } from './support/socket-client';
 import { waitUntil } from './support/wait-until';
 
-let serverProcess;
+let server;
 
-afterEach(() => serverProcess.kill('SIGKILL'));
+beforeEach(async () => {
+  server = await startServerProcess('terminated-server');
+});
 
-async function startServerProcess() {
-  const port = await findClosedPort();
-  const execution = runEntryPoint('main.js', { environment: { PORT: String(port) } });
-  serverProcess = execution.child;
-  return { url: `http://127.0.0.1:${port}`, termination: execution.catch((error) => error) };
-}
+afterEach(() => server.process.kill('SIGKILL'));
 
 /** Sends SIGTERM between the headers and the body of a request, and returns the response body. */
-async function terminateDuringRequest(server, agent) {
+async function terminateDuringRequest(agent) {
   const user = await createUser();
   const socket = await waitUntil(() => connectSocket(user, server).catch(() => null), 50_000);
   const request = createRequest(`${server.url}/me`, {
@@ -33,7 +29,7 @@ async function terminateDuringRequest(server, agent) {
   });
   await once(request, 'continue');
 
-  serverProcess.kill('SIGTERM');
+  server.process.kill('SIGTERM');
   await waitForEvent(socket, 'disconnect');
   request.end(JSON.stringify({ displayName: 'Dana Reyes' }));
   const [response] = await once(request, 'response');
@@ -42,18 +38,15 @@ async function terminateDuringRequest(server, agent) {
 
 describe('the production entry point after SIGTERM', () => {
   it('completes an in-flight request, then exits', async () => {
-    const server = await startServerProcess();
-
-    const body = await terminateDuringRequest(server, new Agent({ keepAlive: false }));
+    const body = await terminateDuringRequest(new Agent({ keepAlive: false }));
 
     expect(body).toMatchObject({ displayName: 'Dana Reyes' });
     expect(await server.termination).toMatchObject({ signal: 'SIGTERM', stderr: '' });
   });
 
   it('closes a keep-alive connection that is still in use', async () => {
-    const server = await startServerProcess();
     const agent = new Agent({ keepAlive: true, maxSockets: 1 });
-    await terminateDuringRequest(server, agent);
+    await terminateDuringRequest(agent);
 
     const [response] = await once(get(`${server.url}/towns`, { agent }), 'response');
 

@@ -9,7 +9,7 @@ const MAX_EMAIL_ATTEMPT_COUNT = 10;
 const EMAIL_PENDING_CONDITION =
   "read_at IS NULL AND kind <> 'reminder' AND email_due_at IS NOT NULL";
 
-/** SQL for the scheduled jobs. Each claim is one statement, so delivery holds no connection. */
+/** SQL for the scheduled jobs. */
 @Injectable()
 @Dependencies(PrivilegedDatabaseService)
 export class DeliveryRepository {
@@ -36,6 +36,14 @@ export class DeliveryRepository {
        )
        SELECT * FROM claimed ORDER BY created_at`,
       [batchSize],
+    );
+  }
+
+  /** Every server process emits the event to the user's sockets once the transaction commits. */
+  async publishPushEvent(userId, payload) {
+    await this.privilegedDatabase.queryRows(
+      "SELECT publish_conversation_event('notification:new', $1, $2)",
+      [userId, JSON.stringify(payload)],
     );
   }
 

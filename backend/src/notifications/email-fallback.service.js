@@ -11,6 +11,7 @@ const MAX_CONCURRENT_SEND_COUNT = 5;
 @Dependencies(DeliveryRepository, MAILER)
 export class EmailFallbackService {
   logger = new Logger(EmailFallbackService.name);
+  isShuttingDown = false;
 
   constructor(deliveryRepository, mailer) {
     this.deliveryRepository = deliveryRepository;
@@ -19,11 +20,25 @@ export class EmailFallbackService {
 
   @Cron(CronExpression.EVERY_10_SECONDS, { waitForCompletion: true })
   async sendDueDigests() {
-    let digests;
-    do {
-      digests = await this.deliveryRepository.claimDigests(MAX_CONCURRENT_SEND_COUNT);
-      await Promise.all(digests.map((digest) => this.sendDigest(digest)));
-    } while (digests.length > 0);
+    while (!this.isShuttingDown) {
+      this.currentBatch = this.sendBatch();
+      const digestCount = await this.currentBatch;
+      if (digestCount === 0) {
+        return;
+      }
+    }
+  }
+
+  /** A digest that is sent after the database pool closes would be sent again. */
+  async beforeApplicationShutdown() {
+    this.isShuttingDown = true;
+    await Promise.allSettled([this.currentBatch]);
+  }
+
+  async sendBatch() {
+    const digests = await this.deliveryRepository.claimDigests(MAX_CONCURRENT_SEND_COUNT);
+    await Promise.all(digests.map((digest) => this.sendDigest(digest)));
+    return digests.length;
   }
 
   async sendDigest({ email, notificationIds, enabledNotifications }) {

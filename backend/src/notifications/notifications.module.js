@@ -6,7 +6,7 @@ import { NotificationsRepository } from './notifications.repository';
 import { NotificationsService } from './notifications.service';
 import { PushDispatchService } from './push-dispatch.service';
 
-// Global, because the PushService that an entry point hands in depends on the repository.
+// Global, because the PushService that an entry point hands in depends on the repositories.
 @Global()
 @Module({
   controllers: [NotificationsController],
@@ -17,6 +17,6 @@ import { PushDispatchService } from './push-dispatch.service';
     PushDispatchService,
     EmailFallbackService,
   ],
-  exports: [NotificationsRepository],
+  exports: [NotificationsRepository, DeliveryRepository],
 })
 export class NotificationsModule {}

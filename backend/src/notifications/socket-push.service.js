@@ -1,13 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { RealtimeGateway } from '../realtime/realtime.gateway';
+import { DeliveryRepository } from './delivery.repository';
 import { NotificationsRepository } from './notifications.repository';
 
 /** The production PushService. There is no push vendor: it delivers over the app's own socket. */
 @Injectable()
-@Dependencies(RealtimeGateway, NotificationsRepository)
+@Dependencies(DeliveryRepository, NotificationsRepository)
 export class SocketPushService {
-  constructor(realtimeGateway, notificationsRepository) {
-    this.realtimeGateway = realtimeGateway;
+  constructor(deliveryRepository, notificationsRepository) {
+    this.deliveryRepository = deliveryRepository;
     this.notificationsRepository = notificationsRepository;
   }
 
@@ -16,7 +16,7 @@ export class SocketPushService {
     return this.notificationsRepository.savePushToken(token);
   }
 
-  async send(userId, payload) {
-    this.realtimeGateway.emitToUser(userId, 'notification:new', payload);
+  send(userId, payload) {
+    return this.deliveryRepository.publishPushEvent(userId, payload);
   }
 }

@@ -46,10 +46,6 @@ export class RealtimeGateway {
     socket.join([getUserRoom(user.id), getSessionRoom(user.sessionId)]);
   }
 
-  emitToUser(userId, eventName, payload) {
-    this.server.to(getUserRoom(userId)).emit(eventName, payload);
-  }
-
   disconnectUser(userId) {
     this.server.in(getUserRoom(userId)).disconnectSockets(true);
   }
