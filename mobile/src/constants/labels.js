@@ -39,6 +39,8 @@ export const FEE_MODEL_LABELS = {
   [FeeModel.HOURLY]: 'Hourly',
 };
 
+export const FEE_MODEL_OPTIONS = toOptions(FEE_MODEL_LABELS);
+
 export const FEE_UNIT_LABELS = {
   [FeeModel.PERCENT]: 'of revenue',
   [FeeModel.FLAT]: 'a month',
@@ -63,3 +65,7 @@ export const PITCH_OUTCOME_BADGES = {
   [PitchStatus.WITHDRAWN]: { label: 'Withdrawn' },
   [PitchStatus.CLOSED]: { label: 'Closed' },
 };
+
+/** Props for Badge, on anything that is still in the outbox. */
+export const QUEUED_BADGE = { label: 'Waiting to send', icon: 'time', tone: 'warning' };
+export const REFUSED_BADGE = { label: 'Not sent', icon: 'alert-circle', tone: 'danger' };

@@ -19,6 +19,7 @@ export const queryKeys = {
   pitches: ['pitches'],
   properties: ['properties'],
   property: ['property'],
+  queuedFile: ['queuedFile'],
   reminders: ['reminders'],
   revealedProperty: ['revealedProperty'],
   reviews: ['reviews'],

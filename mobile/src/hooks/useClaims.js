@@ -7,6 +7,10 @@ import { useDraft } from './useDraft';
 import { useOutboxItems } from './useOutbox';
 import { usePagedQuery } from './useScreenQuery';
 
+const MIN_ADDRESS_LENGTH = 2;
+
+export const isSearchableAddress = (text) => [...text.trim()].length >= MIN_ADDRESS_LENGTH;
+
 const isClaimItem = (item) => item.type === 'createClaim';
 
 const toQueuedClaim = (outboxItem) => ({

@@ -4,10 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { getDisclosures } from '../api/conversations';
 import { getProperty } from '../api/properties';
 import { queryKeys } from '../constants/queryKeys';
-import { MEMORY_ONLY } from '../services/queryClient';
-
-// A photo's signed URL expires after five minutes, and no cache holds a revealed photo.
-const PHOTO_URL_REFRESH_INTERVAL_MS = 4 * 60_000;
+import { MEMORY_ONLY, PHOTO_URL_REFETCH_INTERVAL_MS } from '../services/queryClient';
 
 /** After a failed refetch the access is unconfirmed, so the earlier data is withheld. */
 function useRevocableQuery(options) {
@@ -25,5 +22,5 @@ export const useRevealedProperty = (propertyId) =>
   useRevocableQuery({
     queryKey: [...queryKeys.revealedProperty, propertyId],
     queryFn: () => getProperty(propertyId),
-    refetchInterval: PHOTO_URL_REFRESH_INTERVAL_MS,
+    refetchInterval: PHOTO_URL_REFETCH_INTERVAL_MS,
   });

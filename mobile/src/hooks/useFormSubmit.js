@@ -1,8 +1,8 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { showErrorToast } from '../services/toasts';
 
 /** Puts a refusal's errors beside their fields. Anything without a field becomes a toast. */
-export function showServerErrors(form, error) {
+function showServerErrors(form, error) {
   const fieldErrors = (error.fieldErrors ?? []).filter(
     ({ field }) => form.getValues(field) !== undefined,
   );
@@ -16,6 +16,15 @@ export function showServerErrors(form, error) {
   if (fieldErrors.length === 0) {
     showErrorToast(error);
   }
+}
+
+/** Marks the fields of an earlier `refusal`, if any, such as that of a queued write. */
+export function useRefusedFields(form, refusal) {
+  useEffect(() => {
+    if (refusal?.fieldErrors?.length > 0) {
+      showServerErrors(form, refusal);
+    }
+  }, [form, refusal]);
 }
 
 /** Returns a handler that validates a react-hook-form form, calls `saveValues` and shows errors. */

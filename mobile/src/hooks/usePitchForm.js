@@ -1,11 +1,11 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { showErrorToast } from '../services/toasts';
 import { createPitchText, revisePitchText } from '../utils/pitch/pitchRevision';
 import { writePitchSentences } from '../utils/pitch/pitchSentences';
 import { buildInitialPitchValues, getPitchTerms, PitchStep } from '../utils/pitch/pitchValues';
 import { useDraftForm } from './useDraftForm';
-import { showServerErrors } from './useFormSubmit';
+import { useRefusedFields } from './useFormSubmit';
 import { useOutbox, useQueuedWrite } from './useOutbox';
 import { buildPitchDraftKey, useUnsentPitch } from './useUnsentPitch';
 
@@ -42,11 +42,7 @@ export function usePitchForm({ lead, profile }) {
   }, [stepNumber, profile]);
 
   const refusal = refusedItem?.error;
-  useEffect(() => {
-    if (refusal?.fieldErrors?.length > 0) {
-      showServerErrors(form, refusal);
-    }
-  }, [form, refusal]);
+  useRefusedFields(form, refusal);
 
   const discardRefusedItem = () => refusedItem && outbox.discard(refusedItem.id);
 

@@ -1,13 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { RouteName } from '../constants/routeNames';
 import { showSuccessToast } from '../services/toasts';
 import { requestConfirmation } from '../stores/dialogStore';
+import { pickChanges } from '../utils/objectFields';
 import { buildPrivacyConfirmation } from '../utils/privacyConfirmation';
-import { pickChanges, pickPrivacy } from '../utils/propertyValues';
+import { pickPrivacy } from '../utils/propertyValues';
 import { useAppNavigation } from './useAppNavigation';
 import { useDiscardGuard } from './useDiscardGuard';
-import { showServerErrors, useFormSubmit } from './useFormSubmit';
+import { useFormSubmit, useRefusedFields } from './useFormSubmit';
 import { usePrivacySave } from './usePrivacySave';
 
 /** The privacy screen's state. `form` holds only the brief, which shows once it is refused. */
@@ -24,11 +25,8 @@ export function usePrivacyForm(savedProperty) {
   const [isBriefShown, setIsBriefShown] = useState(false);
   const { briefWarning } = savedProperty;
 
-  useEffect(() => {
-    if (briefWarning) {
-      showServerErrors(form, { fieldErrors: [briefWarning] });
-    }
-  }, [form, briefWarning]);
+  const refusal = useMemo(() => briefWarning && { fieldErrors: [briefWarning] }, [briefWarning]);
+  useRefusedFields(form, refusal);
 
   if (form.formState.errors.brief && !isBriefShown) {
     setIsBriefShown(true);

@@ -4,14 +4,12 @@ import { queryKeys } from '../constants/queryKeys';
 import { saveQueuedFile } from '../platform/uploadFiles';
 import { buildPhotoQueryKey } from '../services/outbox/operations/profileOperations';
 import { selectPhotos } from '../services/photoSelection';
-import { MEMORY_ONLY, queryClient } from '../services/queryClient';
+import { MEMORY_ONLY, PHOTO_URL_REFETCH_INTERVAL_MS, queryClient } from '../services/queryClient';
 import { showErrorToast } from '../services/toasts';
 import { isProfileUploadItem } from '../utils/profile/queuedProfile';
 import { useOutbox, useOutboxItems } from './useOutbox';
 import { useQueuedFileUris } from './useQueuedFileUri';
 
-// A signed URL expires after five minutes.
-const URL_RENEWAL_INTERVAL_MS = 240_000;
 const PICKER_MUTATION_KEY = ['addProfilePhotos'];
 
 function findSavedUrls(photoId) {
@@ -38,8 +36,8 @@ export function useProfilePhotos(photoIds) {
       queryKey: buildPhotoQueryKey(photoId),
       queryFn: () => getProfilePhoto(photoId),
       enabled: !queuedPhotoIds.includes(photoId) && !findSavedUrls(photoId),
-      staleTime: URL_RENEWAL_INTERVAL_MS,
-      refetchInterval: URL_RENEWAL_INTERVAL_MS,
+      staleTime: PHOTO_URL_REFETCH_INTERVAL_MS,
+      refetchInterval: PHOTO_URL_REFETCH_INTERVAL_MS,
       ...MEMORY_ONLY,
     })),
   });

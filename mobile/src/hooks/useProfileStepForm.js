@@ -2,17 +2,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Role } from '../generated/api-enums';
 import { discardSupersededUpdates, discardUnusedUploads } from '../services/profileQueue';
-import {
-  listChangedFields,
-  pickFields,
-  toFormValues,
-  toProfileBody,
-} from '../utils/profile/profileValues';
+import { pickChanges, pickFields } from '../utils/objectFields';
+import { toFormValues, toProfileBody } from '../utils/profile/profileValues';
 import { isProfileUpdateItem, mergeQueuedChanges } from '../utils/profile/queuedProfile';
 import { buildStepDraftKey } from '../utils/profile/stepProgress';
 import { useCurrentUser } from './useCurrentUser';
 import { useDraft } from './useDraft';
-import { showServerErrors } from './useFormSubmit';
+import { useRefusedFields } from './useFormSubmit';
 import { useOutbox, useOutboxItems, useQueuedWrite } from './useOutbox';
 
 /**
@@ -35,8 +31,8 @@ export function useProfileStepForm(step, profile) {
   const form = useForm({ defaultValues: { ...initialValues, ...draft } });
 
   const handleEdit = useEffectEvent(({ name, values }) => {
-    const editedFields = listChangedFields(values, initialValues);
-    setDraft(editedFields.length > 0 ? pickFields(values, editedFields) : undefined);
+    const edits = pickChanges(initialValues, values);
+    setDraft(Object.keys(edits).length > 0 ? edits : undefined);
     discardUnusedUploads(outbox, step.id, values);
     // Before its first submission, the form does not revalidate a field that a refusal marked.
     if (name && form.getFieldState(name).error?.type === 'server') {
@@ -48,16 +44,12 @@ export function useProfileStepForm(step, profile) {
     [form],
   );
 
-  useEffect(() => {
-    if (refusal?.fieldErrors?.length > 0) {
-      showServerErrors(form, refusal);
-    }
-  }, [form, refusal]);
+  useRefusedFields(form, refusal);
 
   function buildChanges(values) {
     const body = toProfileBody(values);
     const fieldsToSend = [
-      ...listChangedFields(body, toProfileBody(initialValues)),
+      ...Object.keys(pickChanges(toProfileBody(initialValues), body)),
       ...Object.keys(unsentChanges),
       ...profile.missingFields,
     ];

@@ -1,4 +1,3 @@
-import { endReveal } from '../api/conversations';
 import { deleteProperty, setPropertyStatus } from '../api/properties';
 import { PROPERTY_ACTION_LABELS, STOP_ACTIONS } from '../constants/propertyLabels';
 import { RouteName } from '../constants/routeNames';
@@ -76,24 +75,4 @@ export function usePropertyDeletion(property, onDeleted) {
   }
 
   return { confirmDeletion, isDeleting: deletion.isPending };
-}
-
-export function useRevealEnding({ revealedCohost, revealConversationId }) {
-  const mutation = useOnlineMutation(endReveal, {
-    onSuccess: () => showSuccessToast('Reveal ended'),
-  });
-
-  async function confirmRevealEnd() {
-    const isConfirmed = await requestConfirmation({
-      title: 'End the reveal?',
-      message: `${revealedCohost.businessName} loses access to the full property at once, but may remember what they saw. Your conversation stays open.`,
-      confirmLabel: 'End reveal',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      mutation.mutate(revealConversationId);
-    }
-  }
-
-  return { confirmRevealEnd, isEnding: mutation.isPending };
 }

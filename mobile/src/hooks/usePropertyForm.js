@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { showToast } from '../services/toasts';
@@ -11,7 +11,7 @@ import {
 import { findRefusedEdit, listUncorrectedErrors } from '../utils/queuedProperty';
 import { useAddressResolution } from './useAddressResolution';
 import { useDiscardGuard } from './useDiscardGuard';
-import { showServerErrors, useFormSubmit } from './useFormSubmit';
+import { useFormSubmit, useRefusedFields } from './useFormSubmit';
 import { usePropertySave } from './usePropertySave';
 
 /** `privacy` is a field only while it can be part of the request that creates the property. */
@@ -23,25 +23,26 @@ function buildInitialValues(property) {
   return { ...pickDetails(property), ...(isCreationRefused && { privacy: pickPrivacy(property) }) };
 }
 
+function findUncorrectedRefusal(property) {
+  const fieldErrors = property ? listUncorrectedErrors(property) : [];
+  return fieldErrors.length > 0 ? { reason: fieldErrors[0].reason, fieldErrors } : undefined;
+}
+
 /** The editor's state, for an OwnProperty or, when `property` is undefined, a new one. */
 export function usePropertyForm(property, onSaved) {
   const [initialValues] = useState(() => buildInitialValues(property));
-  const [initialErrors] = useState(() => (property ? listUncorrectedErrors(property) : []));
+  const [initialRefusal] = useState(() => findUncorrectedRefusal(property));
   const form = useForm({
     defaultValues: initialValues,
     // Otherwise an error that the form opens with would stay until the first Save.
-    mode: initialErrors.length > 0 ? 'onChange' : 'onSubmit',
+    mode: initialRefusal ? 'onChange' : 'onSubmit',
   });
   const scrollRef = useRef(null);
   const address = useAddressResolution(form);
   const saveProperty = usePropertySave(property);
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
-  useEffect(() => {
-    if (initialErrors.length > 0) {
-      showServerErrors(form, { reason: initialErrors[0].reason, fieldErrors: initialErrors });
-    }
-  }, [form, initialErrors]);
+  useRefusedFields(form, initialRefusal);
 
   const submitForm = useFormSubmit(form, async () => {
     if (!(await address.confirmLocation())) {

@@ -1,4 +1,5 @@
 import { useQueries } from '@tanstack/react-query';
+import { queryKeys } from '../constants/queryKeys';
 import { getQueuedFileUri } from '../platform/uploadFiles';
 import { MEMORY_ONLY } from '../services/queryClient';
 
@@ -8,12 +9,10 @@ const selectUris = (queries) => queries.map((query) => query.data);
 export const useQueuedFileUris = (fileNames) =>
   useQueries({
     queries: fileNames.map((fileName) => ({
-      queryKey: ['queuedFile', fileName],
+      queryKey: [...queryKeys.queuedFile, fileName],
       queryFn: () => getQueuedFileUri(fileName),
       staleTime: 'static',
       ...MEMORY_ONLY,
     })),
     combine: selectUris,
   });
-
-export const useQueuedFileUri = (fileName) => useQueuedFileUris(fileName ? [fileName] : [])[0];

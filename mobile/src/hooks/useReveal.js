@@ -1,8 +1,8 @@
-import { revealProperty } from '../api/conversations';
+import { endReveal, revealProperty } from '../api/conversations';
 import { cacheConversation } from '../services/conversationCache';
+import { showSuccessToast } from '../services/toasts';
 import { requestConfirmation } from '../stores/dialogStore';
 import { useOnlineMutation } from './useOnlineMutation';
-import { useRevealEnding } from './usePropertyActions';
 
 const REVEALED_DETAILS = [
   'Your full name',
@@ -10,6 +10,26 @@ const REVEALED_DETAILS = [
   'The street address and map point',
   'Exact revenue and occupancy',
 ];
+
+export function useRevealEnding({ revealedCohost, revealConversationId }) {
+  const mutation = useOnlineMutation(endReveal, {
+    onSuccess: () => showSuccessToast('Reveal ended'),
+  });
+
+  async function confirmRevealEnd() {
+    const isConfirmed = await requestConfirmation({
+      title: 'End the reveal?',
+      message: `${revealedCohost.businessName} loses access to the full property at once, but may remember what they saw. Your conversation stays open.`,
+      confirmLabel: 'End reveal',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      mutation.mutate(revealConversationId);
+    }
+  }
+
+  return { confirmRevealEnd, isEnding: mutation.isPending };
+}
 
 /** The owner's reveal in one conversation. `toggleReveal` asks for confirmation first. */
 export function useReveal({ id, isRevealed, otherParty: { name }, otherRevealedCohostName }) {

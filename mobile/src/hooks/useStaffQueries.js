@@ -10,13 +10,11 @@ import {
 } from '../api/staff';
 import { queryKeys } from '../constants/queryKeys';
 import { QueueName } from '../constants/staffLabels';
-import { MEMORY_ONLY } from '../services/queryClient';
+import { MEMORY_ONLY, PHOTO_URL_REFETCH_INTERVAL_MS } from '../services/queryClient';
 import { searchTowns } from '../utils/region';
 import { groupRivalClaims } from '../utils/staffQueue';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
 
-// Signed photo URLs expire after five minutes.
-const PHOTO_REFETCH_INTERVAL_MS = 180_000;
 const MESSAGE_PAGE_SIZE = 100;
 
 const buildStaffQuery = (...keySegments) => ({
@@ -29,7 +27,7 @@ export function useStaffQueue(queueName) {
   const query = usePagedQuery({
     ...buildStaffQuery('queue', queueName),
     fetchPage: (cursor) => listQueueItems(queueName, { cursor }),
-    refetchInterval: PHOTO_REFETCH_INTERVAL_MS,
+    refetchInterval: PHOTO_URL_REFETCH_INTERVAL_MS,
   });
   const [counts, setCounts] = useState(null);
   if (query.firstPage && query.firstPage.counts !== counts) {
@@ -65,7 +63,7 @@ export const useStaffCohost = (cohostId) =>
   useScreenQuery({
     ...buildStaffQuery('cohost', cohostId),
     queryFn: () => getStaffCohost(cohostId),
-    refetchInterval: PHOTO_REFETCH_INTERVAL_MS,
+    refetchInterval: PHOTO_URL_REFETCH_INTERVAL_MS,
   });
 
 export function useStaffTowns(searchText = '') {

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
+import { LocationPrecision } from '../generated/api-enums';
 import { defineStyles, useTheme } from '../theme';
 
 const AREA_BY_PRECISION = {
   point: { spanDegrees: 0.05 },
-  town: { spanDegrees: 0.12, radiusMeters: 3_500 },
-  county: { spanDegrees: 0.6, radiusMeters: 20_000 },
+  [LocationPrecision.TOWN]: { spanDegrees: 0.12, radiusMeters: 3_500 },
+  [LocationPrecision.COUNTY]: { spanDegrees: 0.6, radiusMeters: 20_000 },
 };
 const CIRCLE_FILL_ALPHA = '33';
 

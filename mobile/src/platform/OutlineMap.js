@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { RegionOutline } from '../components/illustrations/RegionOutline';
+import { LocationPrecision } from '../generated/api-enums';
 import { defineStyles } from '../theme';
 
 /** Draws a location on the bundled county outlines. It takes no input. */
@@ -10,7 +11,7 @@ export function OutlineMap({ lat, lng, county, precision, label }) {
       <RegionOutline
         height={208}
         county={county}
-        point={precision === 'county' ? null : { lat, lng }}
+        point={precision === LocationPrecision.COUNTY ? null : { lat, lng }}
         hasLabels
       />
     </View>

@@ -15,5 +15,8 @@ export const queryClient = new QueryClient({
  */
 export const MEMORY_ONLY = { gcTime: 0, meta: { isMemoryOnly: true } };
 
+/** For a query whose photos are not cached: a signed photo URL expires after five minutes. */
+export const PHOTO_URL_REFETCH_INTERVAL_MS = 4 * 60_000;
+
 /** Refetches what is on screen. Other screens refetch when they regain focus. */
 export const refreshQueries = () => queryClient.invalidateQueries();

@@ -111,7 +111,7 @@ export async function expireSession(rejectedToken) {
 }
 
 /** Removes everything of the signed-in account from the device. */
-export async function eraseSession() {
+async function eraseSession() {
   const { user, outbox } = useSessionStore.getState();
   closeAccount();
   await Promise.all([deleteSecret(SESSION_KEY), outbox.discardAll(), queryPersistence.erase()]);

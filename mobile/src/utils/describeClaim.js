@@ -1,3 +1,4 @@
+import { QUEUED_BADGE, REFUSED_BADGE } from '../constants/labels';
 import { ModerationStatus } from '../generated/api-enums';
 import { formatDate } from './formatDate';
 
@@ -5,13 +6,13 @@ import { formatDate } from './formatDate';
 export function describeClaim({ outboxItem, status, rejectReason, submittedAt }) {
   if (outboxItem?.error) {
     return {
-      badge: { label: 'Didn’t send', tone: 'danger', icon: 'alert-circle' },
+      badge: REFUSED_BADGE,
       message: outboxItem.error.reason,
     };
   }
   if (outboxItem) {
     return {
-      badge: { label: 'Waiting to send', tone: 'warning', icon: 'time-outline' },
+      badge: QUEUED_BADGE,
       message: 'Your claim is saved on this device. We’ll send it when we can.',
     };
   }

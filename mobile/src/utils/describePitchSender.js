@@ -1,6 +1,12 @@
 import { InsuranceStatus } from '../generated/api-enums';
 import { describePublicRating } from './describeCohost';
-import { formatFee, formatRatingSource, formatServices, formatTownSummary } from './formatCohost';
+import {
+  formatExperience,
+  formatFee,
+  formatRatingSource,
+  formatServices,
+  formatTownSummary,
+} from './formatCohost';
 import { capitalizeText, formatCount, joinDetails } from './formatText';
 
 export const INSURANCE_LABELS = {
@@ -8,9 +14,6 @@ export const INSURANCE_LABELS = {
   [InsuranceStatus.REPORTED]: 'Reported',
   [InsuranceStatus.NONE]: 'None on file',
 };
-
-export const formatExperience = ({ experienceYears }) =>
-  experienceYears === 0 ? 'Under a year' : formatCount(experienceYears, 'year');
 
 const formatPublicRating = (cohost) =>
   cohost.publicRating &&

@@ -1,15 +1,14 @@
 // The wording of a StaffProfileDto. Any field of a draft can be empty.
 import { InsuranceStatus } from '../generated/api-enums';
 import { listServiceAreas } from './describeCohost';
-import { formatFee, formatRating, formatServices } from './formatCohost';
+import { formatExperience, formatFee, formatRating, formatServices } from './formatCohost';
 import { formatDate } from './formatDate';
 import { capitalizeText, formatCount, joinDetails } from './formatText';
 
 export const formatBusinessName = ({ businessName }) => businessName ?? 'No business name yet';
 
-const formatExperience = ({ experienceYears }) =>
-  experienceYears !== null &&
-  (experienceYears === 0 ? 'Under a year' : formatCount(experienceYears, 'year'));
+const formatOptionalExperience = (profile) =>
+  profile.experienceYears !== null && formatExperience(profile);
 
 const formatOptionalFee = (profile) => profile.feeModel && profile.feeValue && formatFee(profile);
 
@@ -17,7 +16,7 @@ export const formatProfileSummary = (profile) =>
   joinDetails(
     formatCount(profile.townIds.length, 'town'),
     formatOptionalFee(profile),
-    formatExperience(profile),
+    formatOptionalExperience(profile),
   );
 
 export const formatCertificateExpiry = ({ insurance, insuranceStatus }) =>
@@ -27,7 +26,7 @@ export const formatCertificateExpiry = ({ insurance, insuranceStatus }) =>
 export function listWorkFacts(profile) {
   const { services, capacityCurrent, capacityMax, ratingAvg, ratingCount, townIds } = profile;
   return [
-    { label: 'Experience', value: formatExperience(profile) },
+    { label: 'Experience', value: formatOptionalExperience(profile) },
     { label: 'Services', value: capitalizeText(formatServices(services)) },
     { label: 'Fee', value: formatOptionalFee(profile) },
     { label: 'Homes', value: capacityMax && `${capacityCurrent ?? 0} of ${capacityMax}` },

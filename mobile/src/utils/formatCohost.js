@@ -22,6 +22,9 @@ export const formatRating = (rating) => (Math.round(rating * 10) / 10).toFixed(1
 
 export const formatRatingSource = ({ verified }) => (verified ? 'checked' : 'reported');
 
+export const formatExperience = ({ experienceYears }) =>
+  experienceYears === 0 ? 'Under a year' : formatCount(experienceYears, 'year');
+
 export const countOpenings = ({ capacityCurrent, capacityMax }) =>
   Math.max(capacityMax - capacityCurrent, 0);
 

@@ -1,6 +1,5 @@
 import { TIER_LABELS } from '../constants/labels';
-import { formatCount, joinDetails } from './formatText';
-import { preventLineBreaks } from './lineBreaks';
+import { formatCount, joinDetails, preventLineBreaks } from './formatText';
 
 /** `4-bedroom`, `studio` */
 export const formatHomeSize = (bedrooms) => (bedrooms === 0 ? 'studio' : `${bedrooms}-bedroom`);

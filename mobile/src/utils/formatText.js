@@ -21,3 +21,6 @@ export const formatList = (words) =>
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Keeps a short phrase on one line, with no-break spaces. */
+export const preventLineBreaks = (text) => text.replaceAll(' ', '\u00A0');

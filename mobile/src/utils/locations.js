@@ -9,6 +9,8 @@ import { COUNTIES, formatCounty, getTown, searchTowns } from './region';
 
 const COUNTY_NAMES = COUNTIES.map((county) => county.name);
 
+export const COVERAGE_TEXT = `Pinekey covers ${formatList(COUNTY_NAMES)} counties.`;
+
 /** @param {Location} location */
 export function describeLocation({ townId, county }) {
   if (townId) {

@@ -1,7 +1,13 @@
 import { SERVICE_OPTIONS } from '../constants/labels';
 import { FeeModel } from '../generated/api-enums';
-import { formatExperience, INSURANCE_LABELS } from './describePitchSender';
-import { formatFee, formatFeeAmount, formatRating, formatRatingSource } from './formatCohost';
+import { INSURANCE_LABELS } from './describePitchSender';
+import {
+  formatExperience,
+  formatFee,
+  formatFeeAmount,
+  formatRating,
+  formatRatingSource,
+} from './formatCohost';
 import {
   formatMonthlyHours,
   formatStartDate,

@@ -1,5 +1,6 @@
 // Conversions between a property, the editor's values and request bodies.
 import { LocationPrecision, PropertyTier } from '../generated/api-enums';
+import { pickChanges, pickFields } from './objectFields';
 
 const LOCATION_FIELDS = ['addressLine', 'townId', 'county', 'lat', 'lng'];
 
@@ -28,21 +29,14 @@ export const DEFAULT_PRIVACY = {
   isHiddenFromNewCohosts: false,
 };
 
-const pickFields = (source, fields) =>
-  Object.fromEntries(fields.map((field) => [field, source[field]]));
-
 export const pickDetails = (source) => pickFields(source, Object.keys(DEFAULT_DETAILS));
 
 export const pickPrivacy = (source) => pickFields(source, Object.keys(DEFAULT_PRIVACY));
 
-/** Sending only what changed keeps a stale form from undoing an edit made on another device. */
-export function pickChanges(initialValues, values) {
-  const isChanged = (field) =>
-    JSON.stringify(values[field]) !== JSON.stringify(initialValues[field]);
-  return pickFields(values, Object.keys(values).filter(isChanged));
-}
-
-/** A new address carries its county and point, which the server would otherwise default. */
+/**
+ * Sending only what changed keeps a stale form from undoing an edit made on another device.
+ * A new address carries its county and point, which the server would otherwise default.
+ */
 export function pickDetailChanges(initialValues, values) {
   const changes = pickChanges(initialValues, pickDetails(values));
   return 'addressLine' in changes

@@ -36,7 +36,7 @@ export function CohostHeadline({ cohost, fee = cohost }) {
   );
 }
 
-export function CohostBadges({ cohost }) {
+function CohostBadges({ cohost }) {
   const openingCount = countOpenings(cohost);
   return (
     <BadgeRow>

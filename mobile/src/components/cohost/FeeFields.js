@@ -1,10 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { FEE_MODEL_LABELS, FEE_UNIT_LABELS, toOptions } from '../../constants/labels';
+import { FEE_MODEL_OPTIONS, FEE_UNIT_LABELS } from '../../constants/labels';
 import { FeeModel } from '../../generated/api-enums';
 import { FieldFrame, NumberField } from '../form';
 import { SegmentedControl } from '../ui';
-
-const FEE_MODEL_OPTIONS = toOptions(FEE_MODEL_LABELS);
 
 /** The `feeModel` and `feeValue` of a form. Returning to the model of `profile` restores its fee. */
 export function FeeFields({ form, profile, limits }) {

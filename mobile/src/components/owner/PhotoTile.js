@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { REFUSED_BADGE } from '../../constants/labels';
 import { useOutbox } from '../../hooks/useOutbox';
 import { useIsOnline } from '../../stores/connectionStore';
 import { useUploadProgress } from '../../stores/uploadProgressStore';
@@ -9,7 +10,7 @@ function UploadBadge({ outboxItem }) {
   const isOnline = useIsOnline();
   const percent = Math.round(useUploadProgress(outboxItem.id) * 100);
   if (outboxItem.error) {
-    return <Badge label="Not sent" icon="alert-circle" tone="danger" />;
+    return <Badge {...REFUSED_BADGE} />;
   }
   return isOnline && percent > 0 ? (
     <Badge label={`Uploading ${percent}%`} icon="cloud-upload" tone="brand" />

@@ -1,13 +1,10 @@
+import { QUEUED_BADGE, REFUSED_BADGE } from '../../constants/labels';
 import { PROPERTY_STATUS_BADGES } from '../../constants/propertyLabels';
 import { PrivateBadge } from '../property/PropertyCardView';
 import { Badge, BadgeRow } from '../ui';
 
 function OutboxBadge({ outboxItems }) {
-  return outboxItems.some((item) => item.error) ? (
-    <Badge label="Not sent" icon="alert-circle" tone="danger" />
-  ) : (
-    <Badge label="Waiting to send" icon="time" tone="warning" />
-  );
+  return <Badge {...(outboxItems.some((item) => item.error) ? REFUSED_BADGE : QUEUED_BADGE)} />;
 }
 
 export function PropertyBadges({ property }) {

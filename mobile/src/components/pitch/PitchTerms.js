@@ -1,6 +1,6 @@
 import { formatFee } from '../../utils/formatCohost';
 import { listPitchTerms } from '../../utils/formatPitch';
-import { DefinitionList } from './DefinitionList';
+import { DefinitionList } from '../ui';
 
 /** @param {{ pitch: import('../../generated/api-types').PitchDto, includesFee?: boolean }} props */
 export function PitchTerms({ pitch, includesFee = true }) {

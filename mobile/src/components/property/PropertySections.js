@@ -1,9 +1,8 @@
 // The parts of a full property that its owner and the revealed co-host both see.
-import { openBrowserAsync } from 'expo-web-browser';
 import { TIER_LABELS } from '../../constants/labels';
 import { LocationMap } from '../../platform/LocationMap';
 import { formatMoney, formatPercent } from '../../utils/formatText';
-import { Icon, ListCard, ListRow, Section, StatCard, Text } from '../ui';
+import { buildExternalLinkProps, ListCard, ListRow, Section, StatCard, Text } from '../ui';
 
 export const PropertyStats = ({ property }) => (
   <StatCard
@@ -34,12 +33,10 @@ export function FactsSection({ property, savedListingUrl }) {
         <FactRow title="Occupancy" value={property.occupancyPct} formatValue={formatPercent} />
         {listingUrl !== null && (
           <ListRow
-            role="link"
             label="Open the listing"
             title="Listing"
             subtitle={listingUrl}
-            trailing={canOpenListing && <Icon name="open-outline" size={18} color="textSubtle" />}
-            onPress={canOpenListing ? () => openBrowserAsync(listingUrl) : undefined}
+            {...(canOpenListing && buildExternalLinkProps(listingUrl))}
           />
         )}
       </ListCard>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { describeLocation, searchLocations } from '../../utils/locations';
+import { COVERAGE_TEXT, describeLocation, searchLocations } from '../../utils/locations';
 import { SearchBox } from '../form';
 import { Icon, ListRow, Sheet, Text } from '../ui';
 
@@ -31,9 +31,7 @@ function LocationResults({ onSelect }) {
           );
         })}
         {locations.length === 0 && (
-          <Text color="textSubtle">
-            No place matches that. Pinekey covers Monroe, Carbon, Pike and Wayne counties.
-          </Text>
+          <Text color="textSubtle">No place matches that. {COVERAGE_TEXT}</Text>
         )}
       </View>
     </>

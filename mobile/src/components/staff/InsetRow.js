@@ -1,8 +1,7 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { defineStyles } from '../../theme';
-import { Column, Icon, ListRow } from '../ui';
+import { buildExternalLinkProps, Column, Icon, ListRow } from '../ui';
 
 /** A tinted ListRow inside a card. */
 export function InsetRow({ children, ...rowProps }) {
@@ -31,12 +30,7 @@ export function DisclosureRow({ children, ...rowProps }) {
 }
 
 export const ExternalLinkRow = ({ url, ...rowProps }) => (
-  <InsetRow
-    role="link"
-    trailing={<Icon name="open-outline" size={18} color="textSubtle" />}
-    onPress={() => openBrowserAsync(url)}
-    {...rowProps}
-  />
+  <InsetRow {...buildExternalLinkProps(url)} {...rowProps} />
 );
 
 const useStyles = defineStyles(({ colors, radius, spacing }) => ({

@@ -7,8 +7,7 @@ import {
   listWorkFacts,
 } from '../../utils/describeStaffProfile';
 import { formatCount, joinDetails } from '../../utils/formatText';
-import { DefinitionList } from '../pitch/DefinitionList';
-import { Caption, Column, PhotoViewer, Text } from '../ui';
+import { Caption, Column, DefinitionList, PhotoViewer, Text } from '../ui';
 import { AccountSummary } from './AccountSummary';
 import { DisclosureRow, ExternalLinkRow, InsetRow } from './InsetRow';
 import { ProfileChanges } from './ProfileChanges';

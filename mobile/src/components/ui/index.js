@@ -5,6 +5,8 @@ export * from './Button';
 export * from './Card';
 export * from './Chip';
 export * from './ChipGroup';
+export * from './DefinitionList';
+export * from './externalLinkProps';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';

@@ -5,14 +5,11 @@ import { OwnClaims } from '../../components/claims/OwnClaims';
 import { SearchBox } from '../../components/form';
 import { Screen, ScrollBody } from '../../components/layout';
 import { CreateUnclaimedPropertyLimits } from '../../generated/api-limits';
+import { isSearchableAddress } from '../../hooks/useClaims';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useStyles } from './ClaimPropertyScreen.styles';
 import { ClaimSteps } from './components/ClaimSteps';
 import { ListingResults } from './components/ListingResults';
-
-const MIN_ADDRESS_LENGTH = 2;
-
-const isSearchable = (text) => [...text.trim()].length >= MIN_ADDRESS_LENGTH;
 
 export function ClaimPropertyScreen() {
   const styles = useStyles();
@@ -41,7 +38,7 @@ export function ClaimPropertyScreen() {
           maxLength={CreateUnclaimedPropertyLimits.addressLine.maxLength}
         />
       </View>
-      {isSearchable(searchText) && isSearchable(address) ? (
+      {isSearchableAddress(searchText) && isSearchableAddress(address) ? (
         <ListingResults address={address} onSelect={openSheet} />
       ) : (
         <ScrollBody gap="xxl">

@@ -8,10 +8,9 @@ import { ImportType } from '../../constants/importFormats';
 import { RouteName } from '../../constants/routeNames';
 import { CreateUnclaimedPropertyLimits } from '../../generated/api-limits';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { isSearchableAddress } from '../../hooks/useClaims';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { UnclaimedResults } from './components/UnclaimedResults';
-
-const MIN_SEARCH_LENGTH = 2;
 
 export function StaffPropertiesScreen() {
   const navigation = useAppNavigation();
@@ -37,7 +36,7 @@ export function StaffPropertiesScreen() {
           maxLength={CreateUnclaimedPropertyLimits.addressLine.maxLength}
         />
       </FilterBar>
-      {address.length >= MIN_SEARCH_LENGTH ? (
+      {isSearchableAddress(address) ? (
         <UnclaimedResults address={address} />
       ) : (
         <ScrollBody>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { SearchBox } from '../../components/form';
 import { EmptyState, PagedList, Screen } from '../../components/layout';
 import { useTownDirectory } from '../../hooks/useTowns';
+import { COVERAGE_TEXT } from '../../utils/locations';
 import { groupTownsByCounty } from '../../utils/townDirectory';
 import { CountySection } from './components/CountySection';
 
@@ -27,7 +28,7 @@ export function TownsScreen() {
           <EmptyState
             subject="signpost"
             title="No town matches that"
-            message="Pinekey covers Monroe, Carbon, Pike and Wayne counties."
+            message={COVERAGE_TEXT}
             action={{ label: 'Show all towns', onPress: () => setSearchText('') }}
             isCompact
           />

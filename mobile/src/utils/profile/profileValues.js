@@ -1,5 +1,6 @@
 // Conversions between a profile, the values of its form, and an UpdateProfileDto.
 import { FeeModel } from '../../generated/api-enums';
+import { pickFields } from '../objectFields';
 import { addSpecialty } from './specialties';
 
 const SCHEME_PATTERN = /^https?:\/\//i;
@@ -7,14 +8,6 @@ const LINK_PATTERN = /^https?:\/\/([a-z\d-]+\.)+[a-z]{2,}([/?#]\S*)?$/i;
 
 const toNullableText = (text) => text.trim() || null;
 const addDefaultScheme = (link) => (SCHEME_PATTERN.test(link) ? link : `https://${link}`);
-
-export const pickFields = (values, fields) =>
-  Object.fromEntries(fields.map((field) => [field, values[field]]));
-
-export const listChangedFields = (values, initialValues) =>
-  Object.keys(values).filter(
-    (field) => JSON.stringify(values[field]) !== JSON.stringify(initialValues[field]),
-  );
 
 export const isRatingBlank = ({ average, count, url }) =>
   average === null && count === null && url.trim() === '';

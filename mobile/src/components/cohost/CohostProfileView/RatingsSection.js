@@ -1,6 +1,5 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import { describePublicRating, describeRatingSource } from '../../../utils/describeCohost';
-import { Icon, ListCard, ListRow, Section } from '../../ui';
+import { buildExternalLinkProps, ListCard, ListRow, Section } from '../../ui';
 
 /** The rating from another site, and what "checked" and "reported" mean. */
 export function RatingsSection({ cohost }) {
@@ -13,11 +12,9 @@ export function RatingsSection({ cohost }) {
       <ListCard>
         {publicRating && (
           <ListRow
-            role="link"
             icon="star-outline"
             {...describePublicRating(cohost)}
-            trailing={<Icon name="open-outline" size={18} color="textSubtle" />}
-            onPress={() => openBrowserAsync(publicRating.url)}
+            {...buildExternalLinkProps(publicRating.url)}
           />
         )}
         <ListRow {...describeRatingSource(cohost)} />

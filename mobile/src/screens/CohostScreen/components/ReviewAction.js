@@ -1,11 +1,10 @@
 import { Badge, Button, Caption, Card, Notice, Row, Stars, Text } from '../../../components/ui';
+import { QUEUED_BADGE, REFUSED_BADGE } from '../../../constants/labels';
 import { RouteName } from '../../../constants/routeNames';
 import { ModerationStatus } from '../../../generated/api-enums';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useOutboxItems } from '../../../hooks/useOutbox';
 
-const QUEUED_BADGE = { label: 'Waiting to send', tone: 'warning', icon: 'time' };
-const REFUSED_BADGE = { label: 'Didn’t send', tone: 'danger', icon: 'alert-circle' };
 // An approved review has no entry, because it is in the public list.
 const BADGE_BY_STATUS = {
   [ModerationStatus.PENDING]: { label: 'Awaiting approval', tone: 'warning', icon: 'time' },

@@ -2,7 +2,7 @@ import { PitchActions } from '../../../components/pitch/PitchActions';
 import { PitchTerms } from '../../../components/pitch/PitchTerms';
 import { Badge, BadgeRow, Card, Divider, Row, Text } from '../../../components/ui';
 import { PITCH_OUTCOME_BADGES } from '../../../constants/labels';
-import { usePitchReadReceipts } from '../../../hooks/useReceivedPitches';
+import { usePitchReadReceipts } from '../../../hooks/usePitchReadReceipts';
 import { formatFee } from '../../../utils/formatCohost';
 import { useStyles } from '../ConversationScreen.styles';
 

@@ -2,7 +2,7 @@ import { hasUsableData } from '../../../components/layout';
 import { Column, Row, Text, TextButton } from '../../../components/ui';
 import { RouteName } from '../../../constants/routeNames';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { preventLineBreaks } from '../../../utils/lineBreaks';
+import { preventLineBreaks } from '../../../utils/formatText';
 import { useStyles } from '../ExploreScreen.styles';
 
 export function CountLine({ results, townId }) {

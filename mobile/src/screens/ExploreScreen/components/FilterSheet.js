@@ -9,15 +9,13 @@ import {
   TextButton,
   ToggleRow,
 } from '../../../components/ui';
-import { FEE_MODEL_LABELS, SERVICE_OPTIONS, toOptions } from '../../../constants/labels';
+import { FEE_MODEL_OPTIONS, SERVICE_OPTIONS } from '../../../constants/labels';
 import { ResultType } from '../../../hooks/useSearchResults';
 import {
   clearSearchFilters,
   updateSearchFilters,
   useSearchStore,
 } from '../../../stores/searchStore';
-
-const FEE_MODEL_OPTIONS = toOptions(FEE_MODEL_LABELS);
 
 const BOOLEAN_FILTERS = [
   { name: 'insured', title: 'Insured', subtitle: 'Our team has seen their certificate' },

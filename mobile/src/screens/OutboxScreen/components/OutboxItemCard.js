@@ -10,6 +10,7 @@ import {
   Row,
   Text,
 } from '../../../components/ui';
+import { REFUSED_BADGE } from '../../../constants/labels';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useOutbox } from '../../../hooks/useOutbox';
 import { useOutboxDiscard } from '../../../hooks/useOutboxDiscard';
@@ -19,7 +20,7 @@ import { formatTimeOrDate } from '../../../utils/formatDate';
 
 function StatusBadge({ item, isBlocked }) {
   if (item.error) {
-    return <Badge label="Not sent" icon="alert-circle" tone="danger" />;
+    return <Badge {...REFUSED_BADGE} />;
   }
   return <Badge label={isBlocked ? 'On hold' : 'Queued'} icon="time" tone="warning" />;
 }

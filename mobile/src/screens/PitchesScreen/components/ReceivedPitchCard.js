@@ -1,5 +1,4 @@
 import { CohostHeadline } from '../../../components/cohost/CohostCard';
-import { DefinitionList } from '../../../components/pitch/DefinitionList';
 import { PitchActions } from '../../../components/pitch/PitchActions';
 import { PitchTerms } from '../../../components/pitch/PitchTerms';
 import {
@@ -8,6 +7,7 @@ import {
   Caption,
   Card,
   Column,
+  DefinitionList,
   Divider,
   Row,
   Text,

@@ -3,12 +3,10 @@ import { useController } from 'react-hook-form';
 import { FieldFrame, SearchBox } from '../../../components/form';
 import { ChipGroup, Column, Notice } from '../../../components/ui';
 import { validateChoice } from '../../../utils/fieldRules';
-import { formatCount, formatList } from '../../../utils/formatText';
+import { formatCount } from '../../../utils/formatText';
+import { COVERAGE_TEXT } from '../../../utils/locations';
 import { groupTownOptions } from '../../../utils/profile/townOptions';
-import { COUNTIES } from '../../../utils/region';
 import { CountyCard } from './CountyCard';
-
-const REGION_TEXT = `Pinekey covers ${formatList(COUNTIES.map(({ name }) => name))} counties.`;
 
 export function TownsStep({ form }) {
   const { field, fieldState } = useController({
@@ -43,7 +41,7 @@ export function TownsStep({ form }) {
         <Notice
           icon="search"
           title="No town matches"
-          message={`Try its ZIP code. ${REGION_TEXT}`}
+          message={`Try its ZIP code. ${COVERAGE_TEXT}`}
         />
       )}
     </Column>

@@ -1,8 +1,7 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import {
+  buildExternalLinkProps,
   Caption,
   Column,
-  Icon,
   ListCard,
   ListRow,
   Notice,
@@ -13,7 +12,6 @@ import {
 import { TIER_LABELS } from '../../../constants/labels';
 import { RouteName } from '../../../constants/routeNames';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { showErrorToast } from '../../../services/toasts';
 import { formatCardDetails, formatCardTitle } from '../../../utils/formatProperty';
 
 const MISSING_BAND = 'Not shared';
@@ -69,13 +67,11 @@ export function CardOverview({ card, isQuoteRequested }) {
           )}
           {listingUrl && (
             <ListRow
-              role="link"
               label="View the listing"
               title="View the listing"
               subtitle={new URL(listingUrl).hostname}
               icon="globe-outline"
-              trailing={<Icon name="open-outline" size={18} color="textSubtle" />}
-              onPress={() => openBrowserAsync(listingUrl).catch(showErrorToast)}
+              {...buildExternalLinkProps(listingUrl)}
             />
           )}
         </ListCard>

@@ -1,8 +1,7 @@
-import { DefinitionList } from '../../../components/pitch/DefinitionList';
 import { AccountSummary } from '../../../components/staff/AccountSummary';
 import { ConflictNotice } from '../../../components/staff/ConflictNotice';
 import { Quote } from '../../../components/staff/Quote';
-import { Avatar, Stars } from '../../../components/ui';
+import { Avatar, DefinitionList, Stars } from '../../../components/ui';
 import { REVIEW_REJECTION_PROMPT } from '../../../constants/reasonPrompts';
 import { QueueName } from '../../../constants/staffLabels';
 import { listReviewFacts } from '../../../utils/describeModeration';

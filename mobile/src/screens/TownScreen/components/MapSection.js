@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Section } from '../../../components/ui';
+import { LocationPrecision } from '../../../generated/api-enums';
 import { LocationMap } from '../../../platform/LocationMap';
 import { useStyles } from '../TownScreen.styles';
 
@@ -13,7 +14,7 @@ export function MapSection({ town }) {
           lat={lat}
           lng={lng}
           county={county}
-          precision="town"
+          precision={LocationPrecision.TOWN}
           label={`Map of ${name}`}
         />
       </Section>

@@ -1,6 +1,5 @@
 import { ACCOUNT_OPERATIONS } from './accountOperations';
 import { CONVERSATION_OPERATIONS } from './conversationOperations';
-import { DISCOVERY_OPERATIONS } from './discoveryOperations';
 import { LEAD_OPERATIONS } from './leadOperations';
 import { PROFILE_OPERATIONS } from './profileOperations';
 import { PROPERTY_OPERATIONS } from './propertyOperations';
@@ -27,7 +26,6 @@ import { HIRING_OPERATIONS } from './hiringOperations';
 export const OUTBOX_OPERATIONS = {
   ...ACCOUNT_OPERATIONS,
   ...CONVERSATION_OPERATIONS,
-  ...DISCOVERY_OPERATIONS,
   ...HIRING_OPERATIONS,
   ...LEAD_OPERATIONS,
   ...PROFILE_OPERATIONS,
