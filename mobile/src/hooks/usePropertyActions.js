@@ -5,6 +5,7 @@ import { PropertyStatus } from '../generated/api-enums';
 import { cacheProperty, evictProperty } from '../services/propertyCache';
 import { showErrorToast, showSuccessToast, showWriteToast } from '../services/toasts';
 import { requestConfirmation } from '../stores/dialogStore';
+import { isCreationItem } from '../utils/queuedProperty';
 import { useAppNavigation } from './useAppNavigation';
 import { useOnlineMutation } from './useOnlineMutation';
 import { useOutbox, useQueuedWrite } from './useOutbox';
@@ -67,10 +68,14 @@ export function usePropertyDeletion(property, onDeleted) {
     if (!(await requestConfirmation(DELETION_CONFIRMATION))) {
       return;
     }
-    if (property.isLocalOnly) {
-      removeFromDevice();
-    } else {
+    // The creation may have been sent while the confirmation was open.
+    const creationItem = outbox.findItem(property.outboxItems.find(isCreationItem)?.id);
+    if (!property.isLocalOnly || !creationItem) {
       deletion.mutate(property.id);
+    } else if (outbox.isBeingSent(creationItem.id)) {
+      showErrorToast({ reason: 'This property is being saved. Delete it once that has finished.' });
+    } else {
+      removeFromDevice();
     }
   }
 

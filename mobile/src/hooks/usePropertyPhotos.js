@@ -2,8 +2,6 @@ import { deletePropertyPhoto } from '../api/properties';
 import { saveQueuedFile } from '../platform/uploadFiles';
 import { updateCachedPhotos } from '../services/propertyCache';
 import { showErrorToast } from '../services/toasts';
-import { findNextItem } from '../services/outbox/outboxOrder';
-import { selectIsOnline, useConnectionStore } from '../stores/connectionStore';
 import { excludePhoto } from '../utils/photoOrder';
 import { useOnlineMutation } from './useOnlineMutation';
 import { useOutbox } from './useOutbox';
@@ -48,10 +46,9 @@ export function usePropertyPhotos(property) {
   function removePhoto(photo) {
     // The upload may have finished while the confirmation was open.
     const outboxItem = outbox.items.find((item) => item.id === photo.outboxItem?.id);
-    const isOnline = selectIsOnline(useConnectionStore.getState());
     if (!outboxItem) {
       deletion.mutate(photo.id);
-    } else if (isOnline && outboxItem === findNextItem(outbox.items)) {
+    } else if (outbox.isBeingSent(outboxItem.id)) {
       showErrorToast({ reason: 'This photo is uploading. Remove it once it has finished.' });
     } else {
       outbox.discard(outboxItem.id);

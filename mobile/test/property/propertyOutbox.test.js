@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { api, relaunchApp, setIsOnline } from '../support/appHarness';
-import { fillField, pressButton } from '../support/userActions';
+import { fillField, pressButton, pressDialogButton } from '../support/userActions';
 import { buildProperty, OUTSIDE_REASON, OUTSIDE_REFUSAL, PIKE_ADDRESS } from './propertyFixtures';
 import { openAsOwner, openNewPropertyEditor, serveProperties } from './propertyHarness';
 
@@ -74,5 +74,32 @@ describe('the property editor offline', () => {
       brief: 'Weekend turnovers.',
     });
     expect(api.listBodies('PATCH /properties/{id}')).toEqual([]);
+  });
+});
+
+describe('deleting a new property as the connection returns', () => {
+  beforeEach(async () => {
+    await openNewPropertyEditor();
+    await setIsOnline(false);
+    await fillField('Address', '12 Birch Ln, Milford, PA 18337');
+    await pressButton('Save');
+    await pressButton('Delete property');
+  });
+
+  it('deletes it on the server once its creation has been sent', async () => {
+    await setIsOnline(true);
+
+    await pressDialogButton('Delete property');
+
+    expect(api.listRequests('DELETE /properties/{id}')).toHaveLength(1);
+  });
+
+  it('is refused while its creation is being sent', async () => {
+    api.deferResponse('POST /properties');
+    await setIsOnline(true);
+
+    await pressDialogButton('Delete property');
+
+    expect(screen.getByText(/^This property is being saved/)).toBeOnTheScreen();
   });
 });

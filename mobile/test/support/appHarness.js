@@ -14,6 +14,7 @@ import { useConnectionStore } from '../../src/stores/connectionStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { FakeApi } from './FakeApi';
 import { storedFileUris } from './fileSystemMock';
+import { assertNativeTreeRules } from './nativeTreeRules';
 
 /** @type {FakeApi} New for each test. */
 export let api;
@@ -71,6 +72,7 @@ export async function launchApp({ user, path = '/', services } = {}) {
   render(<App services={{ ...defaultServices, ...services }} />);
   await waitFor(() => screen.UNSAFE_getAllByProps({ role: 'main' }), { interval: 5 });
   await runAndSettle();
+  assertNativeTreeRules();
 }
 
 /** Kills the app and launches it again with what it stored on the device. */

@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { api, runAndSettle } from './appHarness';
+import { assertNativeTreeRules } from './nativeTreeRules';
 
 async function pressElement(element) {
   await runAndSettle(() => {
@@ -8,6 +9,7 @@ async function pressElement(element) {
   });
   // A screen that the press opened has only now started its requests.
   await runAndSettle();
+  assertNativeTreeRules();
 }
 
 /** Waits for a control with this role and accessible name, and presses it. */

@@ -65,6 +65,11 @@ export class Outbox {
     });
   }
 
+  /** Whether the server may be receiving the item now, so that discarding it would not undo it. */
+  isBeingSent(itemId) {
+    return isOnline() && findNextItem(this.items)?.id === itemId;
+  }
+
   /** Sends a refused item again, from its position in the queue, with optional corrections. */
   retry(itemId, variableChanges) {
     const variables = { ...this.findItem(itemId)?.variables, ...variableChanges };
