@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Caption, Column, Row, Text } from '../ui';
+import { Column, Row } from './Stack';
+import { Caption, Text } from './Text';
 
 /** @param {{ entries: { label: string, value: string }[] }} props */
 export function DefinitionList({ entries }) {
