@@ -36,3 +36,12 @@ export async function createSession(deployment, email) {
   await api.post('/auth/code', { email });
   return api.post('/auth/verify', { email, code: findSignInCode(deployment, email) });
 }
+
+/** The typed messages that the server has stored, oldest first. */
+export async function listMessageBodies(account, conversationPath) {
+  const { items } = await account.api.get(`${conversationPath}/messages`);
+  return items
+    .filter(({ kind }) => kind === 'text')
+    .map(({ body }) => body)
+    .reverse();
+}
