@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useScreenInsets } from '../../context/ScreenInsetsContext';
+import { SCROLL_VIEW_KEY_PROPS } from '../../platform/keyboardProps';
 import { spacing, useTheme } from '../../theme';
 import { CardListSkeleton, Column, TextButton } from '../ui';
 import { ErrorState } from './ErrorState';
@@ -51,6 +52,7 @@ export function PagedList({
 
   return (
     <FlashList
+      {...SCROLL_VIEW_KEY_PROPS}
       data={query.error?.isRefusal ? [] : items}
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={getItemKey}

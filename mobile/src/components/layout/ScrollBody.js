@@ -1,5 +1,6 @@
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useScreenInsets } from '../../context/ScreenInsetsContext';
+import { SCROLL_VIEW_KEY_PROPS } from '../../platform/keyboardProps';
 import { spacing } from '../../theme';
 import { Column } from '../ui';
 import { useRefreshControl } from './useRefreshControl';
@@ -13,6 +14,7 @@ export function ScrollBody({ query, gap = 'xl', isFlush, children, ...scrollProp
   const margins = { paddingTop: spacing.sm, paddingHorizontal: spacing.xl };
   return (
     <KeyboardAwareScrollView
+      {...SCROLL_VIEW_KEY_PROPS}
       bottomOffset={footerHeight + spacing.xxxl}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(query)}

@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { PRESSABLE_KEY_PROPS } from '../../platform/pressableKeyProps';
+import { PRESSABLE_KEY_PROPS } from '../../platform/keyboardProps';
 
 /** The base of every control: a button that shows when it is pressed or disabled. */
 export function Touchable({ label, onPress, isDisabled = false, style, ...pressableProps }) {

@@ -11,3 +11,6 @@ function pressOnSpaceKey(event) {
 }
 
 export const PRESSABLE_KEY_PROPS = { onKeyDown: pressOnSpaceKey };
+
+// A keyboard can scroll content that has no controls only if the scroll view takes the focus.
+export const SCROLL_VIEW_KEY_PROPS = { tabIndex: 0 };

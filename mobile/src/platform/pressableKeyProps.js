@@ -1,1 +1,0 @@
-export const PRESSABLE_KEY_PROPS = {};
