@@ -1,4 +1,4 @@
-import { CardListSkeleton } from '../ui';
+import { FormSkeleton } from '../ui';
 import { ErrorState } from './ErrorState';
 import { ScrollBody } from './ScrollBody';
 
@@ -6,7 +6,7 @@ import { ScrollBody } from './ScrollBody';
 export const hasUsableData = (query) => query.data !== undefined && !query.error?.isRefusal;
 
 /** A screen's body for one record: a skeleton, an error, or `children(data)`. */
-export function QueryContent({ query, skeleton = <CardListSkeleton />, children }) {
+export function QueryContent({ query, skeleton = <FormSkeleton />, children }) {
   if (hasUsableData(query)) {
     return children(query.data);
   }

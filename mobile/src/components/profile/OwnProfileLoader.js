@@ -2,14 +2,14 @@ import { useOwnProfile } from '../../hooks/useOwnProfile';
 import { hasUsableData, QueryContent, Screen } from '../layout';
 
 /** A loading or error screen, until `children(query)` can draw the whole screen. */
-export function OwnProfileLoader({ screenProps, children }) {
+export function OwnProfileLoader({ screenProps, skeleton, children }) {
   const query = useOwnProfile();
   if (hasUsableData(query)) {
     return children(query);
   }
   return (
     <Screen {...screenProps}>
-      <QueryContent query={query} />
+      <QueryContent query={query} skeleton={skeleton} />
     </Screen>
   );
 }

@@ -6,13 +6,10 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { defineStyles } from '../../theme';
-import { Card } from './Card';
-import { Column, Row } from './Stack';
+import { defineStyles, spacing } from '../../theme';
 
 /** Pulses its SkeletonBlocks during a first load. Reanimated stops it under Reduce Motion. */
-export function Skeleton({ children }) {
-  const styles = useStyles();
+export function Skeleton({ gap = 'md', children }) {
   const opacity = useSharedValue(1);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.value }));
 
@@ -21,7 +18,12 @@ export function Skeleton({ children }) {
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.group, pulse]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[{ gap: spacing[gap] }, pulse]}
+    >
       {children}
     </Animated.View>
   );
@@ -32,26 +34,6 @@ export function SkeletonBlock({ width = '100%', height = 14, style }) {
   return <View style={[styles.block, { width, height }, style]} />;
 }
 
-export function CardListSkeleton({ cardCount = 4 }) {
-  return (
-    <Skeleton>
-      {Array.from({ length: cardCount }, (value, index) => (
-        <Card key={index}>
-          <Row>
-            <SkeletonBlock width={52} height={52} />
-            <Column gap="sm" isFlexible>
-              <SkeletonBlock width="70%" height={16} />
-              <SkeletonBlock width="45%" />
-            </Column>
-          </Row>
-          <SkeletonBlock width="60%" height={22} />
-        </Card>
-      ))}
-    </Skeleton>
-  );
-}
-
-const useStyles = defineStyles(({ colors, radius, spacing }) => ({
-  group: { gap: spacing.md },
-  block: { borderRadius: radius.md, backgroundColor: colors.surfaceSunken },
+const useStyles = defineStyles(({ colors, radius }) => ({
+  block: { borderRadius: radius.md, backgroundColor: colors.border },
 }));

@@ -5,6 +5,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chip';
 export * from './ChipGroup';
+export * from './contentSkeletons';
 export * from './DefinitionList';
 export * from './externalLinkProps';
 export * from './Icon';

@@ -2,6 +2,7 @@ import { CohostHeadline } from '../../components/cohost/CohostCard';
 import { EmptyState, hasUsableData, PagedList, Screen } from '../../components/layout';
 import { RatingDistribution } from '../../components/review/RatingDistribution';
 import { ReviewCard } from '../../components/review/ReviewCard';
+import { TextCardListSkeleton } from '../../components/ui';
 import { useCohost, useCohostReviews } from '../../hooks/useCohosts';
 
 export function CohostReviewsScreen({ route }) {
@@ -22,6 +23,7 @@ export function CohostReviewsScreen({ route }) {
         query={reviewsQuery}
         header={header}
         renderItem={(review) => <ReviewCard review={review} />}
+        skeleton={<TextCardListSkeleton />}
         emptyState={
           <EmptyState
             subject="mailbox"

@@ -8,7 +8,7 @@ import {
 } from '../../components/layout';
 import { Hero, HeroScreen } from '../../components/layout/HeroScreen';
 import { ShareButton } from '../../components/layout/ShareButton';
-import { CardListSkeleton, Section } from '../../components/ui';
+import { CardListSkeleton, ProfileSkeleton, Section } from '../../components/ui';
 import { useCohost } from '../../hooks/useCohosts';
 import { useStyles } from './CohostScreen.styles';
 import { ContactFooter } from './components/ContactFooter';
@@ -23,7 +23,7 @@ export function CohostScreen({ route }) {
   if (!hasUsableData(cohostQuery)) {
     return (
       <Screen title="Co-host">
-        <QueryContent query={cohostQuery} />
+        <QueryContent query={cohostQuery} skeleton={<ProfileSkeleton />} />
       </Screen>
     );
   }

@@ -1,16 +1,9 @@
 import { OwnClaims } from '../../components/claims/OwnClaims';
 import { EmptyState, PagedList, Screen } from '../../components/layout';
-import { MenuButton, Skeleton, SkeletonBlock } from '../../components/ui';
+import { MenuButton, PhotoCardListSkeleton } from '../../components/ui';
 import { RouteName } from '../../constants/routeNames';
 import { useProperties } from '../../hooks/useProperties';
 import { OwnPropertyCard } from './components/OwnPropertyCard';
-
-const SKELETON = (
-  <Skeleton>
-    <SkeletonBlock height={250} />
-    <SkeletonBlock height={250} />
-  </Skeleton>
-);
 
 export function PropertiesScreen({ navigation }) {
   const propertiesQuery = useProperties();
@@ -42,7 +35,7 @@ export function PropertiesScreen({ navigation }) {
       <PagedList
         query={propertiesQuery}
         renderItem={(property) => <OwnPropertyCard property={property} />}
-        skeleton={SKELETON}
+        skeleton={<PhotoCardListSkeleton />}
         // Below the tall empty state, a pending claim would be out of sight.
         header={isEmpty && <OwnClaims />}
         footer={!isEmpty && <OwnClaims />}

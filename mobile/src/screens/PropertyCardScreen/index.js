@@ -6,7 +6,7 @@ import {
   ScrollBody,
 } from '../../components/layout';
 import { ApprovalGate } from '../../components/lead/ApprovalGate';
-import { MenuButton, Section, Text } from '../../components/ui';
+import { MenuButton, PropertySkeleton, Section, Text } from '../../components/ui';
 import { RouteName } from '../../constants/routeNames';
 import { ReportTargetType } from '../../generated/api-enums';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -54,7 +54,11 @@ function PropertyCard({ propertyId }) {
   if (!hasUsableData(cardQuery)) {
     return (
       <Screen title={TITLE}>
-        {cardQuery.error?.isRefusal ? <EndedSearchState /> : <QueryContent query={cardQuery} />}
+        {cardQuery.error?.isRefusal ? (
+          <EndedSearchState />
+        ) : (
+          <QueryContent query={cardQuery} skeleton={<PropertySkeleton />} />
+        )}
       </Screen>
     );
   }

@@ -2,7 +2,7 @@ import { EmptyState, Screen, ScrollBody } from '../../components/layout';
 import { AddPhotosButton, MAX_PHOTO_COUNT } from '../../components/owner/AddPhotosButton';
 import { PhotoGrid } from '../../components/owner/PhotoGrid';
 import { PropertyLoader } from '../../components/owner/PropertyLoader';
-import { Section } from '../../components/ui';
+import { PhotoGridSkeleton, Section } from '../../components/ui';
 import { usePropertyPhotos } from '../../hooks/usePropertyPhotos';
 
 const TITLE = 'Photos';
@@ -39,7 +39,11 @@ function PhotoManager({ propertyQuery }) {
 }
 
 export const PropertyPhotosScreen = ({ route }) => (
-  <PropertyLoader propertyId={route.params.propertyId} title={TITLE}>
+  <PropertyLoader
+    propertyId={route.params.propertyId}
+    title={TITLE}
+    skeleton={<PhotoGridSkeleton />}
+  >
     {(propertyQuery) => <PhotoManager propertyQuery={propertyQuery} />}
   </PropertyLoader>
 );

@@ -2,7 +2,7 @@ import { hasUsableData, QueryContent, Screen, ScrollBody } from '../../component
 import { PrivacySummary } from '../../components/owner/PrivacySummary';
 import { BriefWarningNotice, UnsentChangesNotice } from '../../components/owner/PropertyNotices';
 import { FactsSection, LocationSection } from '../../components/property/PropertySections';
-import { IconButton } from '../../components/ui';
+import { IconButton, PropertySkeleton } from '../../components/ui';
 import { RouteName } from '../../constants/routeNames';
 import { useProperty } from '../../hooks/useProperties';
 import { BriefSection } from './components/BriefSection';
@@ -52,7 +52,9 @@ export function PropertyScreen({ navigation, route }) {
       }
       footer={property && <PrimaryAction property={property} />}
     >
-      <QueryContent query={propertyQuery}>{renderProperty}</QueryContent>
+      <QueryContent query={propertyQuery} skeleton={<PropertySkeleton />}>
+        {renderProperty}
+      </QueryContent>
     </Screen>
   );
 }

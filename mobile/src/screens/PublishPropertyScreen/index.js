@@ -2,7 +2,7 @@ import { hasUsableData, QueryContent, Screen, ScrollBody } from '../../component
 import { CardPreview } from '../../components/owner/CardPreview';
 import { PrivacySummary } from '../../components/owner/PrivacySummary';
 import { BriefWarningNotice, UnsentChangesNotice } from '../../components/owner/PropertyNotices';
-import { Button, Caption, Notice } from '../../components/ui';
+import { Button, Caption, CardListSkeleton, Notice } from '../../components/ui';
 import { PROPERTY_ACTION_LABELS } from '../../constants/propertyLabels';
 import { RouteName } from '../../constants/routeNames';
 import { useCardPreview } from '../../hooks/useCardPreview';
@@ -80,7 +80,9 @@ export function PublishPropertyScreen({ navigation, route }) {
         )
       }
     >
-      <QueryContent query={propertyQuery}>{renderPreview}</QueryContent>
+      <QueryContent query={propertyQuery} skeleton={<CardListSkeleton cardCount={2} />}>
+        {renderPreview}
+      </QueryContent>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { EmptyState, QueryContent, Screen, ScrollBody } from '../../components/layout';
+import { PropertySkeleton } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRevealedProperty } from '../../hooks/useDisclosures';
 import { RevealedDetails } from './components/RevealedDetails';
@@ -19,7 +20,7 @@ export function RevealedPropertyScreen({ route }) {
           />
         </ScrollBody>
       ) : (
-        <QueryContent query={propertyQuery}>
+        <QueryContent query={propertyQuery} skeleton={<PropertySkeleton />}>
           {(property) => (
             <ScrollBody query={propertyQuery}>
               <RevealedDetails property={property} />

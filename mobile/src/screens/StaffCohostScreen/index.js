@@ -1,5 +1,6 @@
 import { QueryContent, Screen, ScrollBody } from '../../components/layout';
 import { VersionGate } from '../../components/staff/VersionGate';
+import { ProfileSkeleton } from '../../components/ui';
 import { useOpenedItem } from '../../hooks/useOpenedItem';
 import { useStaffCohost } from '../../hooks/useStaffQueries';
 import { CohostActions } from './components/CohostActions';
@@ -11,7 +12,7 @@ function CohostDetails({ cohostId }) {
   const { openItem, hasUnseenVersion } = useOpenedItem(query.data);
   return (
     <Screen title="Co-host" query={query}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<ProfileSkeleton />}>
         {(profile) => (
           <ScrollBody query={query} gap="lg">
             <CohostStatusHeader profile={profile} />

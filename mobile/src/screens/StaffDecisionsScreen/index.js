@@ -1,6 +1,14 @@
 import { EmptyState, PagedList, Screen } from '../../components/layout';
 import { Quote } from '../../components/staff/Quote';
-import { Badge, BadgeRow, Caption, Card, Column, Text } from '../../components/ui';
+import {
+  Badge,
+  BadgeRow,
+  Caption,
+  Card,
+  Column,
+  Text,
+  TextCardListSkeleton,
+} from '../../components/ui';
 import { useDecisionLog } from '../../hooks/useStaffQueries';
 import { describeDecisionAction, formatDecisionByline } from '../../utils/describeModeration';
 import { joinDetails } from '../../utils/formatText';
@@ -28,6 +36,7 @@ export function StaffDecisionsScreen({ route }) {
       <PagedList
         query={query}
         renderItem={(decision) => <DecisionCard decision={decision} />}
+        skeleton={<TextCardListSkeleton />}
         emptyState={
           <EmptyState
             subject="signpost"

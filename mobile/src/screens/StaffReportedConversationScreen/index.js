@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { EmptyState, PagedList, Screen } from '../../components/layout';
-import { Button, Caption, Column, Notice, Text } from '../../components/ui';
+import { Button, Caption, Column, Notice, Text, TextCardListSkeleton } from '../../components/ui';
 import { Role } from '../../generated/api-enums';
 import { useReportedMessages } from '../../hooks/useStaffQueries';
 import { formatMessageByline } from '../../utils/describeModeration';
@@ -41,6 +41,7 @@ export function StaffReportedConversationScreen({ route }) {
             )}
           </>
         }
+        skeleton={<TextCardListSkeleton />}
         emptyState={
           <EmptyState
             subject="mailbox"

@@ -3,7 +3,7 @@ import { SearchBox } from '../../components/form';
 import { EmptyState, PagedList, Screen } from '../../components/layout';
 import { FilterBar } from '../../components/staff/FilterBar';
 import { ImportButton } from '../../components/staff/ImportButton';
-import { Badge, Caption, Card, Column, Row, Text } from '../../components/ui';
+import { Badge, Caption, Card, Column, Row, Text, TextCardListSkeleton } from '../../components/ui';
 import { ImportType } from '../../constants/importFormats';
 import { RouteName } from '../../constants/routeNames';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -54,6 +54,7 @@ export function StaffTownsScreen() {
       <PagedList
         query={query}
         renderItem={(town) => <TownCard town={town} />}
+        skeleton={<TextCardListSkeleton />}
         emptyState={
           <EmptyState
             subject="signpost"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { SearchBox } from '../../components/form';
 import { EmptyState, PagedList, Screen } from '../../components/layout';
+import { TextCardListSkeleton } from '../../components/ui';
 import { useTownDirectory } from '../../hooks/useTowns';
 import { COVERAGE_TEXT } from '../../utils/locations';
 import { groupTownsByCounty } from '../../utils/townDirectory';
@@ -24,6 +25,7 @@ export function TownsScreen() {
         }
         getItemKey={(group) => group.county}
         renderItem={(group) => <CountySection group={group} />}
+        skeleton={<TextCardListSkeleton />}
         emptyState={
           <EmptyState
             subject="signpost"
