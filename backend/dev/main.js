@@ -28,7 +28,7 @@ async function startDevelopmentServer() {
     logStream,
   });
   await loadDemoData(app);
-  await app.listen(config.PORT);
+  await app.listen(config.PORT, config.LISTEN_ADDRESS);
   console.log(`Pinekey server: ${config.PUBLIC_URL} (API reference at /docs)`);
 }
 
