@@ -59,3 +59,13 @@ test('acceptance check 12: a message sent offline is queued, then delivered', as
   await expect(getText(ownerPage, 'Read')).toBeVisible();
   expect(await listMessageBodies(cohost, conversationPath)).toEqual(['One bar of signal here.']);
 });
+
+test('the owner’s reply moves the lead on an open Leads Desk', async ({ factory, openPage }) => {
+  const { owner, cohost, conversationPath } = await factory.createConversation();
+  const cohostPage = await openPage('/leads', cohost);
+  await expect(getControl(cohostPage, 'radio', 'Pitched 1')).toBeVisible();
+
+  await sendMessage(await openPage(conversationPath, owner), 'Can you start in March?');
+
+  await expect(getControl(cohostPage, 'radio', 'In talks 1')).toBeVisible();
+});

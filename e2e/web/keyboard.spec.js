@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { getControl } from '../support/user-actions';
+import { fillField, getControl, openTab, pressButton } from '../support/user-actions';
 
 test('Tab moves a visible focus ring', async ({ openPage }) => {
   const page = await openPage('/');
@@ -9,6 +9,18 @@ test('Tab moves a visible focus ring', async ({ openPage }) => {
   const filterButton = getControl(page, 'button', 'Filters');
   await expect(filterButton).toBeFocused();
   await expect(filterButton).not.toHaveCSS('outline-style', 'none');
+});
+
+test('the controls of an inactive tab cannot take the focus', async ({ openPage }) => {
+  const page = await openPage('/');
+  const filterButton = page.getByLabel('Filters');
+  await expect(filterButton).toBeVisible();
+  await openTab(page, 'Account');
+  await expect(page).toHaveURL('/account');
+
+  await filterButton.focus();
+
+  await expect(filterButton).not.toBeFocused();
 });
 
 test('Space selects a chip', async ({ openPage }) => {
@@ -37,15 +49,24 @@ test('a sheet takes the focus, confines it and returns it', async ({ openPage })
   await expect(filterButton).toBeFocused();
 });
 
-test('a dialog takes the focus and returns it', async ({ factory, openPage }) => {
-  const page = await openPage('/account', await factory.createOwner());
-  const signOutButton = getControl(page.getByRole('main'), 'button', 'Sign out');
-  const dialog = getControl(page, 'dialog', 'Sign out?');
+test('a dialog takes the focus, keeps Escape to itself and returns the focus', async ({
+  factory,
+  openPage,
+}) => {
+  const property = await factory.createSeekingProperty(await factory.createOwner());
+  const cohost = await factory.createApprovedCohost();
+  // Outside a dialog, Escape would take this wizard back a step.
+  const page = await openPage(`/pitches/new?propertyId=${property.id}`, cohost);
+  await pressButton(page, 'Continue');
+  await fillField(page, /^Your fee/, '20');
+  const discardButton = getControl(page, 'button', 'Discard pitch');
+  const dialog = getControl(page, 'dialog', 'Discard this pitch?');
 
-  await signOutButton.press('Enter');
+  await discardButton.press('Enter');
   await expect(dialog.and(page.locator(':focus-within'))).toBeVisible();
 
   await page.keyboard.press('Escape');
   await expect(dialog).toBeHidden();
-  await expect(signOutButton).toBeFocused();
+  await expect(discardButton).toBeFocused();
+  await expect(getControl(page, 'heading', 'Fee and availability')).toBeVisible();
 });

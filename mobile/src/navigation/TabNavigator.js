@@ -1,12 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { RouteName } from '../constants/routeNames';
 import { useUnreadCount } from '../hooks/useInbox';
-import { TAB_BACK_BEHAVIOR } from '../platform/tabBackBehavior';
+import { INACTIVE_TAB_STYLE, TAB_BACK_BEHAVIOR } from '../platform/tabOptions';
 import { buildScreenProps } from './AccessGate';
 import { FloatingTabBar } from './FloatingTabBar';
 import { TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();
+
+const getScreenOptions = ({ navigation }) => ({
+  headerShown: false,
+  sceneStyle: navigation.isFocused() ? null : INACTIVE_TAB_STYLE,
+});
 
 function TabBar(props) {
   const unreadCount = useUnreadCount();
@@ -17,7 +22,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       backBehavior={TAB_BACK_BEHAVIOR}
-      screenOptions={{ headerShown: false }}
+      screenOptions={getScreenOptions}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TAB_ROUTES.map((definition) => (

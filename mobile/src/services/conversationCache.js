@@ -56,6 +56,8 @@ export function mergeNewestPage(conversationId, messages) {
 export function applyNewMessage(message) {
   cacheMessage(message);
   refetchQueries(queryKeys.conversations);
+  // The owner's first reply changes the stage of the lead.
+  refetchQueries(queryKeys.leads);
 
   // The first typed message from each side makes the owner eligible to review.
   const queryKey = buildConversationKey(message.conversationId);
