@@ -5,4 +5,4 @@ import { apiClient } from './client';
 export const listTowns = () => apiClient.get('/towns');
 
 /** @returns {Promise<TownDto>} */
-export const getTown = (townId) => apiClient.get(`/towns/${townId}`);
+export const getTownPage = (townId) => apiClient.get(`/towns/${townId}`);

@@ -15,7 +15,7 @@ import { searchTowns } from '../utils/region';
 import { groupRivalClaims } from '../utils/staffQueue';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
 
-const MESSAGE_PAGE_SIZE = 100;
+const REPORTED_MESSAGE_PAGE_SIZE = 100;
 
 const buildStaffQuery = (...keySegments) => ({
   queryKey: [...queryKeys.staff, ...keySegments],
@@ -41,7 +41,8 @@ export function useStaffQueue(queueName) {
 export function useReportedMessages(reportId) {
   const query = usePagedQuery({
     ...buildStaffQuery('messages', reportId),
-    fetchPage: (cursor) => listReportedMessages(reportId, { cursor, limit: MESSAGE_PAGE_SIZE }),
+    fetchPage: (cursor) =>
+      listReportedMessages(reportId, { cursor, limit: REPORTED_MESSAGE_PAGE_SIZE }),
   });
   return { ...query, items: [...query.items].reverse() };
 }

@@ -1,5 +1,5 @@
 import { listCohosts } from '../api/cohosts';
-import { getTown, listTowns } from '../api/towns';
+import { getTownPage, listTowns } from '../api/towns';
 import { queryKeys } from '../constants/queryKeys';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
 
@@ -7,7 +7,7 @@ export const useTownDirectory = (queryOptions) =>
   useScreenQuery({ queryKey: queryKeys.towns, queryFn: listTowns, ...queryOptions });
 
 async function fetchFirstPage(townId) {
-  const { cohosts, ...town } = await getTown(townId);
+  const { cohosts, ...town } = await getTownPage(townId);
   return { ...cohosts, town };
 }
 

@@ -154,12 +154,21 @@ describe('an unsent message at the end of a session', () => {
     await sendText(TEXT);
   });
 
-  it('is erased on sign-out, after a warning', async () => {
+  async function requestSignOut() {
     await pressButton('Go back');
     await pressControl('tab', 'Account');
-
     await pressButton('Sign out');
+  }
+
+  it('is named in the sign-out warning', async () => {
+    await requestSignOut();
+
     expect(screen.getByText(/deletes 1 unsent item/)).toBeOnTheScreen();
+  });
+
+  it('is erased on sign-out', async () => {
+    await requestSignOut();
+
     await pressDialogButton('Sign out');
 
     // The visitor's cache write comes after any throttled write of the erased account.

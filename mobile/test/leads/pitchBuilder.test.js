@@ -140,9 +140,14 @@ describe('a pitch written offline', () => {
     await pressButton('Send pitch');
   }
 
-  it('shows as queued, and is sent on reconnection', async () => {
+  it('shows as queued', async () => {
     await queuePitch('My own words.');
+
     expect(screen.getByText(/Your pitch is queued/)).toBeOnTheScreen();
+  });
+
+  it('is sent on reconnection', async () => {
+    await queuePitch('My own words.');
 
     await setIsOnline(true);
 

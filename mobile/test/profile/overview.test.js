@@ -67,9 +67,14 @@ describe('the profile preview', () => {
     expect(await screen.findByText('In review')).toBeOnTheScreen();
   });
 
-  it('names what is missing and opens its step', async () => {
+  it('offers no submission while a step is incomplete', async () => {
     await launchProfile(PROFILE_WITHOUT_TOWNS, { path: PREVIEW_PATH });
+
     expect(screen.queryByRole('button', { name: 'Submit for review' })).toBeNull();
+  });
+
+  it('opens the step that is incomplete', async () => {
+    await launchProfile(PROFILE_WITHOUT_TOWNS, { path: PREVIEW_PATH });
 
     await pressButton(/Add your towns/);
 

@@ -59,13 +59,22 @@ describe('the privacy screen', () => {
     expect(api.listBodies(PRIVACY_ROUTE)).toEqual([{ isHiddenFromNewCohosts: true }]);
   });
 
-  it('marks identifying text, then saves the corrected brief with the settings', async () => {
+  async function saveWithRefusedBrief() {
     const property = buildProperty({ brief: 'Help Dana with turnovers.' });
     await turnOnPrivateSearch(property);
     api.refuse(PRIVACY_ROUTE, buildFieldRefusal('brief', 'Take your name out.', ['Dana']));
     await pressButton('Save');
+    return property;
+  }
+
+  it('marks identifying text in a refused brief', async () => {
+    await saveWithRefusedBrief();
+
     expect(screen.getByText('Dana')).toHaveStyle({ textDecorationLine: 'underline' });
-    serveProperties(property);
+  });
+
+  it('saves a corrected brief before the settings', async () => {
+    serveProperties(await saveWithRefusedBrief());
 
     await fillField('Brief', 'Help with turnovers.');
     await pressButton('Save');
