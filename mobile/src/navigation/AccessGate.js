@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ErrorBoundary, Screen, ScrollBody } from '../components/layout';
-import { useCurrentUser } from '../hooks/useCurrentUser';
+import { useCurrentUser } from '../hooks/account/useCurrentUser';
 import { NotFoundScreen } from '../screens/NotFoundScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '../components/ui';
-import { useCurrentUser } from '../hooks/useCurrentUser';
+import { useCurrentUser } from '../hooks/account/useCurrentUser';
 import { playSelectionHaptic } from '../platform/haptics';
 import { spacing } from '../theme';
 import { useStyles } from './FloatingTabBar.styles';

@@ -1,7 +1,7 @@
-import { useCurrentUserRefresh } from '../hooks/useCurrentUser';
-import { useNotificationDelivery } from '../hooks/useNotificationDelivery';
-import { usePermissionPrompt } from '../hooks/usePermissionPrompt';
-import { useReminderScheduling } from '../hooks/useReminderScheduling';
+import { useCurrentUserRefresh } from '../hooks/account/useCurrentUser';
+import { useNotificationDelivery } from '../hooks/notification/useNotificationDelivery';
+import { usePermissionPrompt } from '../hooks/notification/usePermissionPrompt';
+import { useReminderScheduling } from '../hooks/notification/useReminderScheduling';
 import { useSocketConnection } from '../hooks/useSocketConnection';
 import { useFocusedPath } from './useFocusedPath';
 

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { RouteName } from '../constants/routeNames';
-import { useUnreadCount } from '../hooks/useInbox';
+import { useUnreadCount } from '../hooks/conversation/useInbox';
 import { INACTIVE_TAB_STYLE, TAB_BACK_BEHAVIOR } from '../platform/tabOptions';
 import { buildScreenProps } from './AccessGate';
 import { FloatingTabBar } from './FloatingTabBar';

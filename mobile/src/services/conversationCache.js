@@ -1,6 +1,10 @@
 // Applies socket events and the results of writes to the cached inbox and conversations.
 import { queryKeys } from '../constants/queryKeys';
-import { isContiguous, mergeMessages, MESSAGE_PAGE_SIZE } from '../utils/messageHistory';
+import {
+  isContiguous,
+  mergeMessages,
+  MESSAGE_PAGE_SIZE,
+} from '../utils/conversation/messageHistory';
 import { queryClient } from './queryClient';
 
 export const buildConversationKey = (conversationId) => [...queryKeys.conversation, conversationId];

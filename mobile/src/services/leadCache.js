@@ -3,7 +3,7 @@ import {
   applyUpdateToLead,
   applyUpdateToPages,
   applyUpdateToReminders,
-} from '../utils/leadUpdates';
+} from '../utils/lead/leadUpdates';
 import { queryClient, refreshQueries } from './queryClient';
 
 export const buildLeadKey = (propertyId) => [...queryKeys.card, propertyId, 'lead'];
@@ -37,7 +37,7 @@ export function buildInitialDataOptions(propertyId, sources) {
  * Writes a sent update into every cached copy of its lead. The refetch is not awaited: the update
  * would still be queued when the new stage counts arrive, and would be counted twice.
  *
- * @param {import('../utils/leadUpdates').LeadUpdate} update
+ * @param {import('../utils/lead/leadUpdates').LeadUpdate} update
  */
 export function cacheLeadUpdate(update) {
   for (const [queryKey, data] of queryClient.getQueriesData({ queryKey: queryKeys.leads })) {

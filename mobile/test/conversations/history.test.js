@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
-import { formatMessageBody } from '../../src/utils/formatConversation';
+import { formatMessageBody } from '../../src/utils/conversation/formatConversation';
 import {
   api,
   emitServerEvent,
@@ -23,8 +23,8 @@ import {
 } from './conversationFixtures';
 
 // Each render of a bubble calls formatMessageBody once, which makes it a render counter.
-jest.mock('../../src/utils/formatConversation', () => {
-  const actualModule = jest.requireActual('../../src/utils/formatConversation');
+jest.mock('../../src/utils/conversation/formatConversation', () => {
+  const actualModule = jest.requireActual('../../src/utils/conversation/formatConversation');
   return { ...actualModule, formatMessageBody: jest.fn(actualModule.formatMessageBody) };
 });
 

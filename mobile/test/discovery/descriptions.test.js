@@ -1,6 +1,6 @@
-import { describePublicRating, listServiceAreas } from '../../src/utils/describeCohost';
-import { computeFeeBarLayout, formatFeeRange } from '../../src/utils/describeMarket';
-import { groupTownsByCounty } from '../../src/utils/townDirectory';
+import { describePublicRating, listServiceAreas } from '../../src/utils/cohost/describeCohost';
+import { computeFeeBarLayout, formatFeeRange } from '../../src/utils/region/describeMarket';
+import { groupTownsByCounty } from '../../src/utils/region/townDirectory';
 import { buildTownDirectory } from './discoveryFixtures';
 
 describe('groupTownsByCounty', () => {

@@ -1,4 +1,4 @@
-import { getTown } from '../../src/utils/region';
+import { getTown } from '../../src/utils/region/regionData';
 import { buildCohostSummary, buildFixture } from '../support/fixtures';
 
 export const buildCohostPage = (businessNames, overrides) =>

@@ -1,5 +1,5 @@
 import { computeTableLayout } from '../../src/screens/PitchesScreen/computeTableLayout';
-import { buildComparisonRows } from '../../src/utils/pitchComparison';
+import { buildComparisonRows } from '../../src/utils/pitch/pitchComparison';
 import { buildReceivedPitch } from './hiringFixtures';
 
 function listCellTexts(rowLabel, pitchOverrides, servicesNeeded = []) {

@@ -1,5 +1,5 @@
-import { applyUpdateToPages, applyUpdateToReminders } from '../../src/utils/leadUpdates';
-import { buildReminderPresets } from '../../src/utils/reminderPresets';
+import { applyUpdateToPages, applyUpdateToReminders } from '../../src/utils/lead/leadUpdates';
+import { buildReminderPresets } from '../../src/utils/lead/reminderPresets';
 import { buildLead } from './leadFixtures';
 
 const EARLIER_TIME = '2027-02-01T14:00:00.000Z';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
-import { getCounty } from '../../src/utils/region';
+import { getCounty } from '../../src/utils/region/regionData';
 import { api, launchApp } from '../support/appHarness';
 import { buildCard, buildCohostUser } from '../support/fixtures';
 import { pressButton, pressControl, pressDialogButton } from '../support/userActions';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { TOWNS } from '../../src/utils/region';
+import { TOWNS } from '../../src/utils/region/regionData';
 import { api, readDeviceStorage, waitUntilStored } from '../support/appHarness';
 import { storedFileUris } from '../support/fileSystemMock';
 import { fillField, pressButton, pressControl, pressDialogButton } from '../support/userActions';

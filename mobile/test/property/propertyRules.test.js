@@ -1,12 +1,16 @@
-import { describeHiddenCohosts } from '../../src/utils/formatOwnProperty';
-import { buildPrivacyConfirmation } from '../../src/utils/privacyConfirmation';
-import { ANOTHER_COUNTY, clampPoint, reconcileLocation } from '../../src/utils/propertyLocation';
-import { DEFAULT_PRIVACY, pickDetailChanges } from '../../src/utils/propertyValues';
+import { describeHiddenCohosts } from '../../src/utils/property/formatOwnProperty';
+import { buildPrivacyConfirmation } from '../../src/utils/property/privacyConfirmation';
+import {
+  ANOTHER_COUNTY,
+  clampPoint,
+  reconcileLocation,
+} from '../../src/utils/property/propertyLocation';
+import { DEFAULT_PRIVACY, pickDetailChanges } from '../../src/utils/property/propertyValues';
 import {
   applyOutboxItems,
   listUncorrectedErrors,
   mergeQueuedProperties,
-} from '../../src/utils/queuedProperty';
+} from '../../src/utils/property/queuedProperty';
 import { buildFieldRefusal, buildProperty, buildResolution } from './propertyFixtures';
 
 const buildItem = (type, variables, error = null) => ({ type, variables, error });

@@ -1,4 +1,4 @@
-import { buildMarkedExcerpt } from '../../src/utils/markedExcerpt';
+import { buildMarkedExcerpt } from '../../src/utils/form/markedExcerpt';
 
 const formatExcerpt = (text, markedTexts) =>
   buildMarkedExcerpt(text, markedTexts)

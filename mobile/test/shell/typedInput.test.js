@@ -1,5 +1,5 @@
-import { searchLocations } from '../../src/utils/locations';
-import { parseNumber } from '../../src/utils/parseNumber';
+import { parseNumber } from '../../src/utils/form/parseNumber';
+import { searchLocations } from '../../src/utils/region/locations';
 
 describe('parseNumber', () => {
   it.each([

@@ -3,10 +3,10 @@ import openApiDocument from '../../../openapi/openapi.json';
 import { IMPORT_FORMATS, ImportType } from '../../src/constants/importFormats';
 import { DecisionAction } from '../../src/generated/api-enums';
 import { DecisionLimits } from '../../src/generated/api-limits';
-import { composeReason, getNoteLimits } from '../../src/utils/decisionReason';
-import { describeDecisionAction } from '../../src/utils/describeModeration';
-import { listWorkFacts } from '../../src/utils/describeStaffProfile';
-import { describeItemAge } from '../../src/utils/staffQueue';
+import { composeReason, getNoteLimits } from '../../src/utils/staff/decisionReason';
+import { describeDecisionAction } from '../../src/utils/staff/describeModeration';
+import { listWorkFacts } from '../../src/utils/staff/describeStaffProfile';
+import { describeItemAge } from '../../src/utils/staff/staffQueue';
 import { buildFixture } from '../support/fixtures';
 
 describe('staff console rules', () => {

@@ -1,7 +1,7 @@
 import { RouteName } from '../../constants/routeNames';
 import { ModerationStatus } from '../../generated/api-enums';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { describeClaim } from '../../utils/describeClaim';
+import { describeClaim } from '../../utils/property/describeClaim';
 import { Badge, BadgeRow, Button, Card, Row, Text } from '../ui';
 import { ListingHeadline } from './ListingHeadline';
 

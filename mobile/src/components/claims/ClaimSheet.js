@@ -1,6 +1,6 @@
 import { CreateClaimLimits } from '../../generated/api-limits';
-import { useDraftForm } from '../../hooks/useDraftForm';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useDraftForm } from '../../hooks/form/useDraftForm';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { useQueuedWrite } from '../../hooks/useOutbox';
 import { showWriteToast } from '../../services/toasts';
 import { TextField } from '../form';

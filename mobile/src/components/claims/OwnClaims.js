@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ModerationStatus } from '../../generated/api-enums';
-import { useOwnClaims } from '../../hooks/useClaims';
+import { useOwnClaims } from '../../hooks/property/useClaims';
 import { Notice, Section, TextButton } from '../ui';
 import { ClaimCard } from './ClaimCard';
 import { ClaimSheet } from './ClaimSheet';

@@ -1,7 +1,7 @@
 import { RouteName } from '../../constants/routeNames';
 import { ProfileStatus } from '../../generated/api-enums';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { EmptyState } from '../layout';
 
 const NO_PROFILE_CONTENT = {

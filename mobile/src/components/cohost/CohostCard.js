@@ -5,7 +5,7 @@ import {
   formatFee,
   formatFeeAmount,
   formatReplyTime,
-} from '../../utils/formatCohost';
+} from '../../utils/cohost/formatCohost';
 import { formatCount } from '../../utils/formatText';
 import { Avatar, Badge, BadgeRow, Caption, Card, Column, Row, Text } from '../ui';
 import { InsuranceBadge } from './InsuranceBadge';

@@ -1,4 +1,4 @@
-import { formatRating, formatRatingSource } from '../../utils/formatCohost';
+import { formatRating, formatRatingSource } from '../../utils/cohost/formatCohost';
 import { Caption, Icon, Row } from '../ui';
 
 export function RatingLine({ cohost }) {

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { validateChoice } from '../../utils/fieldRules';
+import { validateChoice } from '../../utils/form/fieldRules';
 import { ChipGroup, SegmentedControl } from '../ui';
 import { FieldFrame } from './FieldFrame';
 

@@ -1,4 +1,4 @@
-import { buildMarkedExcerpt } from '../../utils/markedExcerpt';
+import { buildMarkedExcerpt } from '../../utils/form/markedExcerpt';
 import { Caption } from '../ui';
 import { useFieldStyles } from './fieldStyles';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { validateNumber } from '../../utils/fieldRules';
+import { validateNumber } from '../../utils/form/fieldRules';
+import { parseNumber } from '../../utils/form/parseNumber';
 import { formatNumber } from '../../utils/formatText';
-import { parseNumber } from '../../utils/parseNumber';
 import { Text } from '../ui';
 import { FieldFrame } from './FieldFrame';
 import { buildReturnKeyProps } from './returnKeyProps';

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { validateText } from '../../utils/fieldRules';
+import { validateText } from '../../utils/form/fieldRules';
 import { formatNumber } from '../../utils/formatText';
 import { FieldFrame } from './FieldFrame';
 import { MarkedQuote } from './MarkedQuote';

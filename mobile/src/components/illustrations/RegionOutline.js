@@ -1,6 +1,6 @@
 import Svg, { Circle, Polygon, Text } from 'react-native-svg';
 import { fonts, useTheme } from '../../theme';
-import { COUNTIES } from '../../utils/region';
+import { COUNTIES } from '../../utils/region/regionData';
 
 const BOUNDS = { west: -76.08, east: -74.64, south: 40.7, north: 42.04 };
 // A degree of longitude is this much shorter than a degree of latitude in the Poconos.

@@ -1,4 +1,4 @@
-import { useIsApprovedCohost } from '../../hooks/useIsApprovedCohost';
+import { useIsApprovedCohost } from '../../hooks/account/useIsApprovedCohost';
 import { ApprovalRequiredState } from '../cohost/ApprovalRequiredState';
 import { Screen, ScrollBody } from '../layout';
 

@@ -1,4 +1,4 @@
-import { describeFitFactors } from '../../utils/formatLead';
+import { describeFitFactors } from '../../utils/lead/formatLead';
 import { Caption, Column, Divider, Icon, Row, Text } from '../ui';
 import { LeadSummary } from './LeadSummary';
 

@@ -1,8 +1,8 @@
+import { LEAD_STAGE_LABELS, LEAD_STAGE_TONES } from '../../constants/leadStages';
+import { useUnsentPitch } from '../../hooks/pitch/useUnsentPitch';
+import { formatReminder } from '../../utils/lead/formatLead';
 import { PrivateBadge } from '../property/PropertyCardView';
 import { Badge, BadgeRow } from '../ui';
-import { LEAD_STAGE_LABELS, LEAD_STAGE_TONES } from '../../constants/leadStages';
-import { useUnsentPitch } from '../../hooks/useUnsentPitch';
-import { formatReminder } from '../../utils/formatLead';
 
 /** The stage, then whatever needs the co-host's attention, or else the revenue band. */
 export function LeadBadges({ lead }) {

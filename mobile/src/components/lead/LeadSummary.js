@@ -1,4 +1,4 @@
-import { formatLeadSummary, formatLeadTitle } from '../../utils/formatLead';
+import { formatLeadSummary, formatLeadTitle } from '../../utils/lead/formatLead';
 import { Caption, Column, IconTile, Row, Text } from '../ui';
 import { ScoreRing } from './ScoreRing';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useLeadActions } from '../../hooks/useLeadUpdates';
+import { useLeadActions } from '../../hooks/lead/useLeadUpdates';
 import { DateInput } from '../../platform/DateInput';
-import { formatLeadTitle, formatReminderTime } from '../../utils/formatLead';
 import { joinDetails } from '../../utils/formatText';
-import { buildReminderPresets } from '../../utils/reminderPresets';
+import { formatLeadTitle, formatReminderTime } from '../../utils/lead/formatLead';
+import { buildReminderPresets } from '../../utils/lead/reminderPresets';
 import { FieldFrame } from '../form';
 import { Button, Caption, ListCard, ListRow, Sheet, Text } from '../ui';
 

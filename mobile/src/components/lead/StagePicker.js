@@ -1,6 +1,6 @@
 import { LEAD_STAGE_OPTIONS } from '../../constants/leadStages';
 import { LeadStage } from '../../generated/api-enums';
-import { useLeadActions } from '../../hooks/useLeadUpdates';
+import { useLeadActions } from '../../hooks/lead/useLeadUpdates';
 import { FieldFrame } from '../form';
 import { ChipGroup } from '../ui';
 

@@ -1,4 +1,4 @@
-import { usePropertyDeletion } from '../../hooks/usePropertyActions';
+import { usePropertyDeletion } from '../../hooks/property/usePropertyActions';
 import { ListRow } from '../ui';
 
 export function DeletePropertyRow({ property, onDeleted }) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useCohostNameSearch } from '../../hooks/useCohostNameSearch';
-import { formatTownSummary } from '../../utils/formatCohost';
+import { useCohostNameSearch } from '../../hooks/discovery/useCohostNameSearch';
+import { formatTownSummary } from '../../utils/cohost/formatCohost';
 import { SearchBox } from '../form';
 import {
   Avatar,

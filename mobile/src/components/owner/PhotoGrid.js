@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { defineStyles } from '../../theme';
-import { movePhotoToIndex } from '../../utils/photoOrder';
+import { movePhotoToIndex } from '../../utils/property/photoOrder';
 import { PhotoViewer } from '../ui';
 import { PhotoTile } from './PhotoTile';
 

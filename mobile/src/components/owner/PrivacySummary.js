@@ -4,7 +4,7 @@ import {
   describeHiddenCohosts,
   describeMasking,
   describePrecision,
-} from '../../utils/formatOwnProperty';
+} from '../../utils/property/formatOwnProperty';
 import {
   Caption,
   Card,

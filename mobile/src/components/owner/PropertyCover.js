@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useDisplayablePhotos } from '../../hooks/usePropertyPhotos';
+import { useDisplayablePhotos } from '../../hooks/property/usePropertyPhotos';
 import { scenePalettes } from '../../theme';
 import { pickByHash } from '../../utils/pickByHash';
 import { LakeScene } from '../illustrations/LakeScene';

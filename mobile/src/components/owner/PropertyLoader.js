@@ -1,4 +1,4 @@
-import { useProperty } from '../../hooks/useProperties';
+import { useProperty } from '../../hooks/property/useProperties';
 import { hasUsableData, QueryContent, Screen } from '../layout';
 
 /** For a screen whose state starts from the property: `children(query)` once it has loaded. */

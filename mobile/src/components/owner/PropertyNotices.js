@@ -1,7 +1,7 @@
 import { RouteName } from '../../constants/routeNames';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatCount } from '../../utils/formatText';
-import { isEditorItem } from '../../utils/queuedProperty';
+import { isEditorItem } from '../../utils/property/queuedProperty';
 import { Notice } from '../ui';
 
 function getCorrectionRoute(item) {

@@ -1,5 +1,5 @@
 import { PitchAction } from '../../generated/api-enums';
-import { usePitchActions } from '../../hooks/usePitchActions';
+import { usePitchActions } from '../../hooks/pitch/usePitchActions';
 import { useIsOnline } from '../../stores/connectionStore';
 import { Button, Notice, Row } from '../ui';
 

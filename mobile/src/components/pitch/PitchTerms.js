@@ -1,5 +1,5 @@
-import { formatFee } from '../../utils/formatCohost';
-import { listPitchTerms } from '../../utils/formatPitch';
+import { formatFee } from '../../utils/cohost/formatCohost';
+import { listPitchTerms } from '../../utils/pitch/formatPitch';
 import { DefinitionList } from '../ui';
 
 /** @param {{ pitch: import('../../generated/api-types').PitchDto, includesFee?: boolean }} props */

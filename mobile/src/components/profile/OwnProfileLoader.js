@@ -1,4 +1,4 @@
-import { useOwnProfile } from '../../hooks/useOwnProfile';
+import { useOwnProfile } from '../../hooks/profile/useOwnProfile';
 import { hasUsableData, QueryContent, Screen } from '../layout';
 
 /** A loading or error screen, until `children(query)` can draw the whole screen. */

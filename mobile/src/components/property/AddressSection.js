@@ -1,18 +1,18 @@
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { ActivityIndicator } from 'react-native';
-import { FieldFrame, TextField } from '../form';
-import { ChipGroup, Notice, Section } from '../ui';
 import { ErrorCode } from '../../generated/api-enums';
 import { CreatePropertyLimits } from '../../generated/api-limits';
 import { LocationMap } from '../../platform/LocationMap';
 import { MAP_POINT_HINT } from '../../platform/mapPointHint';
 import { useTheme } from '../../theme';
-import { formatTownAndCounty } from '../../utils/formatOwnProperty';
+import { formatTownAndCounty } from '../../utils/property/formatOwnProperty';
 import {
   ANOTHER_COUNTY,
   listCountyOptions,
   OUTSIDE_REGION_REASON,
-} from '../../utils/propertyLocation';
+} from '../../utils/property/propertyLocation';
+import { FieldFrame, TextField } from '../form';
+import { ChipGroup, Notice, Section } from '../ui';
 
 function CountyField({ form, options, ...frameProps }) {
   const { field, fieldState } = useController({ control: form.control, name: 'county' });

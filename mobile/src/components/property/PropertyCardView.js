@@ -1,4 +1,4 @@
-import { formatCardDetails, formatCardTitle } from '../../utils/formatProperty';
+import { formatCardDetails, formatCardTitle } from '../../utils/property/formatProperty';
 import {
   Badge,
   BadgeRow,

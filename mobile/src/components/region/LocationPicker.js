@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { COVERAGE_TEXT, describeLocation, searchLocations } from '../../utils/locations';
+import { COVERAGE_TEXT, describeLocation, searchLocations } from '../../utils/region/locations';
 import { SearchBox } from '../form';
 import { Icon, ListRow, Sheet, Text } from '../ui';
 
@@ -41,7 +41,7 @@ function LocationResults({ onSelect }) {
 /**
  * A row that shows the chosen place and opens a type-ahead sheet.
  *
- * @param {{ location: import('../../utils/locations').Location, onChange: Function }} props
+ * @param {{ location: import('../../utils/region/locations').Location, onChange: Function }} props
  */
 export function LocationPicker({ location, onChange, ...rowProps }) {
   const [isOpen, setIsOpen] = useState(false);

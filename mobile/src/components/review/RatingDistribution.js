@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { defineStyles } from '../../theme';
-import { formatRating } from '../../utils/formatCohost';
+import { formatRating } from '../../utils/cohost/formatCohost';
 import { formatCount } from '../../utils/formatText';
 import { Caption, Card, Column, Icon, Row, Text } from '../ui';
 

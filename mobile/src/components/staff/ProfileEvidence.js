@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { describePublicRating } from '../../utils/describeCohost';
+import { describePublicRating } from '../../utils/cohost/describeCohost';
+import { formatCount, joinDetails } from '../../utils/formatText';
 import {
   buildPhoto,
   formatCertificateExpiry,
   listPhotoEntries,
   listWorkFacts,
-} from '../../utils/describeStaffProfile';
-import { formatCount, joinDetails } from '../../utils/formatText';
+} from '../../utils/staff/describeStaffProfile';
 import { Caption, Column, DefinitionList, PhotoViewer, Text } from '../ui';
 import { AccountSummary } from './AccountSummary';
 import { DisclosureRow, ExternalLinkRow, InsetRow } from './InsetRow';

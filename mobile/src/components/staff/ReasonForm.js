@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { showSuccessToast } from '../../services/toasts';
 import { reasonDraftByKey } from '../../stores/reasonDrafts';
 import {
@@ -8,7 +8,7 @@ import {
   composeReason,
   getNoteLimits,
   listPresetOptions,
-} from '../../utils/decisionReason';
+} from '../../utils/staff/decisionReason';
 import { ChoiceField, TextField } from '../form';
 import { Button, Caption, Column, Notice, Text } from '../ui';
 import { Quote } from './Quote';

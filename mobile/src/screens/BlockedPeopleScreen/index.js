@@ -1,6 +1,6 @@
 import { EmptyState, PagedList, Screen } from '../../components/layout';
+import { useBlocks } from '../../hooks/account/useBlocks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useBlocks } from '../../hooks/useBlocks';
 import { BlockCard } from './components/BlockCard';
 
 export function BlockedPeopleScreen() {

@@ -6,8 +6,8 @@ import { LocationPicker } from '../../components/region/LocationPicker';
 import { Caption, ChipGroup, ListCard } from '../../components/ui';
 import { SERVICE_OPTIONS } from '../../constants/labels';
 import { RouteName } from '../../constants/routeNames';
-import { useCards } from '../../hooks/useCards';
-import { formatServices } from '../../utils/formatCohost';
+import { useCards } from '../../hooks/lead/useCards';
+import { formatServices } from '../../utils/cohost/formatCohost';
 
 const TITLE = 'Browse owners';
 const NO_OWNERS_CONTENT = {

@@ -5,7 +5,7 @@ import { OwnClaims } from '../../components/claims/OwnClaims';
 import { SearchBox } from '../../components/form';
 import { Screen, ScrollBody } from '../../components/layout';
 import { CreateUnclaimedPropertyLimits } from '../../generated/api-limits';
-import { isSearchableAddress } from '../../hooks/useClaims';
+import { isSearchableAddress } from '../../hooks/property/useClaims';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useStyles } from './ClaimPropertyScreen.styles';
 import { ClaimSteps } from './components/ClaimSteps';

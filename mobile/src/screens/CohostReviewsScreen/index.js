@@ -3,7 +3,7 @@ import { EmptyState, hasUsableData, PagedList, Screen } from '../../components/l
 import { RatingDistribution } from '../../components/review/RatingDistribution';
 import { ReviewCard } from '../../components/review/ReviewCard';
 import { TextCardListSkeleton } from '../../components/ui';
-import { useCohost, useCohostReviews } from '../../hooks/useCohosts';
+import { useCohost, useCohostReviews } from '../../hooks/discovery/useCohosts';
 
 export function CohostReviewsScreen({ route }) {
   const { cohostId } = route.params;

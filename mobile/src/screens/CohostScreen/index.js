@@ -9,7 +9,7 @@ import {
 import { Hero, HeroScreen } from '../../components/layout/HeroScreen';
 import { ShareButton } from '../../components/layout/ShareButton';
 import { CardListSkeleton, ProfileSkeleton, Section } from '../../components/ui';
-import { useCohost } from '../../hooks/useCohosts';
+import { useCohost } from '../../hooks/discovery/useCohosts';
 import { useStyles } from './CohostScreen.styles';
 import { ContactFooter } from './components/ContactFooter';
 import { ProfileMenu } from './components/ProfileMenu';

@@ -1,8 +1,8 @@
 import { Screen, ScrollBody } from '../../components/layout';
 import { BulletList, Button, Card, Notice, Section, Text } from '../../components/ui';
 import { Role } from '../../generated/api-enums';
-import { useAccountDeletion } from '../../hooks/useAccountDeletion';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useAccountDeletion } from '../../hooks/account/useAccountDeletion';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 
 const ERASED_ITEMS = [
   'Your name, e-mail and phone number',

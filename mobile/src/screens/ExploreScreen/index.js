@@ -2,7 +2,7 @@ import { CohostCard } from '../../components/cohost/CohostCard';
 import { PagedList, Screen } from '../../components/layout';
 import { PropertyCardView } from '../../components/property/PropertyCardView';
 import { RouteName } from '../../constants/routeNames';
-import { ResultType, useSearchResults } from '../../hooks/useSearchResults';
+import { ResultType, useSearchResults } from '../../hooks/discovery/useSearchResults';
 import { NoResults } from './components/NoResults';
 import { SearchHeader } from './components/SearchHeader';
 

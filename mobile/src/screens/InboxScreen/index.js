@@ -1,6 +1,6 @@
 import { PagedList, Screen } from '../../components/layout';
 import { RouteName } from '../../constants/routeNames';
-import { useInbox } from '../../hooks/useInbox';
+import { useInbox } from '../../hooks/conversation/useInbox';
 import { EmptyInbox } from './components/EmptyInbox';
 import { InboxEntry } from './components/InboxEntry';
 

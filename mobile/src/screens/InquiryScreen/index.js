@@ -7,11 +7,11 @@ import {
 } from '../../components/layout';
 import { INQUIRY_KIND_BY_ROUTE } from '../../constants/inquiryKinds';
 import { Role } from '../../generated/api-enums';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
+import { useCohost } from '../../hooks/discovery/useCohosts';
+import { useProperties } from '../../hooks/property/useProperties';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCohost } from '../../hooks/useCohosts';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useOutbox } from '../../hooks/useOutbox';
-import { useProperties } from '../../hooks/useProperties';
 import { InquiryForm } from './components/InquiryForm';
 
 /** Request quote and Message, which differ only in their INQUIRY_KIND_BY_ROUTE entry. */

@@ -1,7 +1,7 @@
 import { Screen, ScrollBody } from '../../components/layout';
 import { Caption, ListCard, ToggleRow } from '../../components/ui';
 import { NotificationKind, Role } from '../../generated/api-enums';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useOutbox } from '../../hooks/useOutbox';
 import { PermissionNotice } from './components/PermissionNotice';
 

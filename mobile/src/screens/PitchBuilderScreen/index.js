@@ -1,7 +1,7 @@
 import { hasUsableData, QueryContent, Screen } from '../../components/layout';
 import { ApprovalGate } from '../../components/lead/ApprovalGate';
-import { useLead } from '../../hooks/useLeads';
-import { usePublishedProfile } from '../../hooks/usePublishedProfile';
+import { useLead } from '../../hooks/lead/useLeads';
+import { usePublishedProfile } from '../../hooks/profile/usePublishedProfile';
 import { LeadStep } from './components/LeadStep';
 import { PitchUnavailable } from './components/PitchUnavailable';
 import { PitchWizard } from './components/PitchWizard';

@@ -2,7 +2,7 @@ import { OwnClaims } from '../../components/claims/OwnClaims';
 import { EmptyState, PagedList, Screen } from '../../components/layout';
 import { MenuButton, PhotoCardListSkeleton } from '../../components/ui';
 import { RouteName } from '../../constants/routeNames';
-import { useProperties } from '../../hooks/useProperties';
+import { useProperties } from '../../hooks/property/useProperties';
 import { OwnPropertyCard } from './components/OwnPropertyCard';
 
 export function PropertiesScreen({ navigation }) {

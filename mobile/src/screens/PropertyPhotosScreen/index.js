@@ -3,7 +3,7 @@ import { AddPhotosButton, MAX_PHOTO_COUNT } from '../../components/owner/AddPhot
 import { PhotoGrid } from '../../components/owner/PhotoGrid';
 import { PropertyLoader } from '../../components/owner/PropertyLoader';
 import { PhotoGridSkeleton, Section } from '../../components/ui';
-import { usePropertyPhotos } from '../../hooks/usePropertyPhotos';
+import { usePropertyPhotos } from '../../hooks/property/usePropertyPhotos';
 
 const TITLE = 'Photos';
 

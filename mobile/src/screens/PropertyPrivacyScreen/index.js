@@ -6,8 +6,8 @@ import { PropertyLoader } from '../../components/owner/PropertyLoader';
 import { UnsentChangesNotice } from '../../components/owner/PropertyNotices';
 import { Button, Caption, Section } from '../../components/ui';
 import { UpdatePropertyLimits } from '../../generated/api-limits';
-import { useCardPreview } from '../../hooks/useCardPreview';
-import { usePrivacyForm } from '../../hooks/usePrivacyForm';
+import { useCardPreview } from '../../hooks/property/useCardPreview';
+import { usePrivacyForm } from '../../hooks/property/usePrivacyForm';
 import { useIsOnline } from '../../stores/connectionStore';
 import { FreshCopyChoice } from './components/FreshCopyChoice';
 

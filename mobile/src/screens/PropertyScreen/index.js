@@ -4,7 +4,7 @@ import { BriefWarningNotice, UnsentChangesNotice } from '../../components/owner/
 import { FactsSection, LocationSection } from '../../components/property/PropertySections';
 import { IconButton, PropertySkeleton } from '../../components/ui';
 import { RouteName } from '../../constants/routeNames';
-import { useProperty } from '../../hooks/useProperties';
+import { useProperty } from '../../hooks/property/useProperties';
 import { BriefSection } from './components/BriefSection';
 import { ManageActions, PrimaryAction } from './components/PropertyActions';
 import { PitchesSummary, PropertyOverview } from './components/PropertyOverview';

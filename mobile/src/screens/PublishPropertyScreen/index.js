@@ -5,12 +5,12 @@ import { BriefWarningNotice, UnsentChangesNotice } from '../../components/owner/
 import { Button, Caption, CardListSkeleton, Notice } from '../../components/ui';
 import { PROPERTY_ACTION_LABELS } from '../../constants/propertyLabels';
 import { RouteName } from '../../constants/routeNames';
-import { useCardPreview } from '../../hooks/useCardPreview';
-import { useProperty } from '../../hooks/useProperties';
-import { usePublication } from '../../hooks/usePropertyActions';
+import { useCardPreview } from '../../hooks/property/useCardPreview';
+import { useProperty } from '../../hooks/property/useProperties';
+import { usePublication } from '../../hooks/property/usePropertyActions';
 import { useIsOnline } from '../../stores/connectionStore';
-import { formatServices } from '../../utils/formatCohost';
-import { canPublish, findPublishAction } from '../../utils/publication';
+import { formatServices } from '../../utils/cohost/formatCohost';
+import { canPublish, findPublishAction } from '../../utils/property/publication';
 
 function PublishFooter({ property, isPreviewCurrent }) {
   const isOnline = useIsOnline();

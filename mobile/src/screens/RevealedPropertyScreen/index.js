@@ -1,7 +1,7 @@
 import { EmptyState, QueryContent, Screen, ScrollBody } from '../../components/layout';
 import { PropertySkeleton } from '../../components/ui';
+import { useRevealedProperty } from '../../hooks/conversation/useDisclosures';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useRevealedProperty } from '../../hooks/useDisclosures';
 import { RevealedDetails } from './components/RevealedDetails';
 
 export function RevealedPropertyScreen({ route }) {

@@ -6,8 +6,8 @@ import {
   ScrollBody,
 } from '../../components/layout';
 import { CardListSkeleton } from '../../components/ui';
+import { useConversation } from '../../hooks/conversation/useConversation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useConversation } from '../../hooks/useConversation';
 import { OwnReview } from './components/OwnReview';
 
 export function ReviewFormScreen({ route }) {

@@ -1,8 +1,8 @@
 import { QueryContent, Screen, ScrollBody } from '../../components/layout';
 import { VersionGate } from '../../components/staff/VersionGate';
 import { ProfileSkeleton } from '../../components/ui';
-import { useOpenedItem } from '../../hooks/useOpenedItem';
-import { useStaffCohost } from '../../hooks/useStaffQueries';
+import { useOpenedItem } from '../../hooks/staff/useOpenedItem';
+import { useStaffCohost } from '../../hooks/staff/useStaffQueries';
 import { CohostActions } from './components/CohostActions';
 import { CohostStatusHeader } from './components/CohostStatusHeader';
 import { VerificationCard } from './components/VerificationCard';

@@ -16,10 +16,10 @@ import {
 } from '../../components/ui';
 import { RouteName } from '../../constants/routeNames';
 import { PROFILE_STATUS_BADGES } from '../../constants/staffLabels';
+import { useStaffCohosts } from '../../hooks/staff/useStaffQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useStaffCohosts } from '../../hooks/useStaffQueries';
-import { formatBusinessName } from '../../utils/describeStaffProfile';
+import { formatBusinessName } from '../../utils/staff/describeStaffProfile';
 
 const STATUS_OPTIONS = [
   { value: undefined, label: 'All' },

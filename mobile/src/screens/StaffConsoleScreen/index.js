@@ -5,9 +5,9 @@ import { FilterBar } from '../../components/staff/FilterBar';
 import { ChipGroup, TextButton } from '../../components/ui';
 import { RouteName } from '../../constants/routeNames';
 import { QueueName } from '../../constants/staffLabels';
+import { useStaffQueue } from '../../hooks/staff/useStaffQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useStaffQueue } from '../../hooks/useStaffQueries';
-import { listQueueOptions } from '../../utils/staffQueue';
+import { listQueueOptions } from '../../utils/staff/staffQueue';
 import { QueueList } from './components/QueueList';
 import { useStyles } from './StaffConsoleScreen.styles';
 

@@ -9,9 +9,9 @@ import {
   Text,
   TextCardListSkeleton,
 } from '../../components/ui';
-import { useDecisionLog } from '../../hooks/useStaffQueries';
-import { describeDecisionAction, formatDecisionByline } from '../../utils/describeModeration';
+import { useDecisionLog } from '../../hooks/staff/useStaffQueries';
 import { joinDetails } from '../../utils/formatText';
+import { describeDecisionAction, formatDecisionByline } from '../../utils/staff/describeModeration';
 
 const DecisionCard = ({ decision }) => (
   <Card accessible>

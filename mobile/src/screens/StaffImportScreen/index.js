@@ -1,10 +1,10 @@
 import { Screen, ScrollBody } from '../../components/layout';
 import { CardListSkeleton, ListCard, ListRow, Notice, TextButton } from '../../components/ui';
 import { IMPORT_FORMATS, ImportType } from '../../constants/importFormats';
-import { useCsvImport } from '../../hooks/useCsvImport';
-import { describeImportOutcome } from '../../utils/describeImport';
+import { useCsvImport } from '../../hooks/staff/useCsvImport';
 import { getErrorReason } from '../../utils/errors';
 import { formatCount } from '../../utils/formatText';
+import { describeImportOutcome } from '../../utils/staff/describeImport';
 import { NotFoundScreen } from '../NotFoundScreen';
 import { ColumnGuide } from './components/ColumnGuide';
 import { ImportFooter } from './components/ImportFooter';

@@ -2,8 +2,8 @@ import { Screen, ScrollBody } from '../../components/layout';
 import { AddressSection } from '../../components/property/AddressSection';
 import { HomeSection } from '../../components/property/HomeSection';
 import { Button, Notice } from '../../components/ui';
+import { useUnclaimedPropertyForm } from '../../hooks/staff/useUnclaimedPropertyForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useUnclaimedPropertyForm } from '../../hooks/useUnclaimedPropertyForm';
 
 export function StaffNewPropertyScreen() {
   const navigation = useAppNavigation();

@@ -7,8 +7,8 @@ import { Button } from '../../components/ui';
 import { ImportType } from '../../constants/importFormats';
 import { RouteName } from '../../constants/routeNames';
 import { CreateUnclaimedPropertyLimits } from '../../generated/api-limits';
+import { isSearchableAddress } from '../../hooks/property/useClaims';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { isSearchableAddress } from '../../hooks/useClaims';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { UnclaimedResults } from './components/UnclaimedResults';
 

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { EmptyState, PagedList, Screen } from '../../components/layout';
 import { Button, Caption, Column, Notice, Text, TextCardListSkeleton } from '../../components/ui';
 import { Role } from '../../generated/api-enums';
-import { useReportedMessages } from '../../hooks/useStaffQueries';
-import { formatMessageByline } from '../../utils/describeModeration';
+import { useReportedMessages } from '../../hooks/staff/useStaffQueries';
+import { formatMessageByline } from '../../utils/staff/describeModeration';
 import { useStyles } from './StaffReportedConversationScreen.styles';
 
 function ReportedMessage({ message }) {

@@ -1,6 +1,6 @@
 import { QueryContent, Screen } from '../../components/layout';
-import { useStaffTowns } from '../../hooks/useStaffQueries';
-import { getTown } from '../../utils/region';
+import { useStaffTowns } from '../../hooks/staff/useStaffQueries';
+import { getTown } from '../../utils/region/regionData';
 import { NotFoundScreen } from '../NotFoundScreen';
 import { TownStatsForm } from './components/TownStatsForm';
 

@@ -6,12 +6,12 @@ import { ImportButton } from '../../components/staff/ImportButton';
 import { Badge, Caption, Card, Column, Row, Text, TextCardListSkeleton } from '../../components/ui';
 import { ImportType } from '../../constants/importFormats';
 import { RouteName } from '../../constants/routeNames';
+import { useStaffTowns } from '../../hooks/staff/useStaffQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useStaffTowns } from '../../hooks/useStaffQueries';
-import { listMarketStats } from '../../utils/describeMarket';
 import { formatMonth } from '../../utils/formatDate';
 import { joinDetails } from '../../utils/formatText';
-import { formatCounty } from '../../utils/region';
+import { listMarketStats } from '../../utils/region/describeMarket';
+import { formatCounty } from '../../utils/region/regionData';
 
 const formatStats = (town) =>
   joinDetails(...listMarketStats(town).map(({ value, label }) => `${value} ${label}`));

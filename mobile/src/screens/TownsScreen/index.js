@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { SearchBox } from '../../components/form';
 import { EmptyState, PagedList, Screen } from '../../components/layout';
 import { TextCardListSkeleton } from '../../components/ui';
-import { useTownDirectory } from '../../hooks/useTowns';
-import { COVERAGE_TEXT } from '../../utils/locations';
-import { groupTownsByCounty } from '../../utils/townDirectory';
+import { useTownDirectory } from '../../hooks/discovery/useTowns';
+import { COVERAGE_TEXT } from '../../utils/region/locations';
+import { groupTownsByCounty } from '../../utils/region/townDirectory';
 import { CountySection } from './components/CountySection';
 
 export function TownsScreen() {

@@ -4,10 +4,10 @@ import { RolesField } from '../../components/account/RolesField';
 import { AppMark } from '../../components/illustrations/AppMark';
 import { Screen, ScrollBody } from '../../components/layout';
 import { Button, Column, Row, Text, TextButton } from '../../components/ui';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
+import { useSignOut } from '../../hooks/account/useSignOut';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { useQueuedWrite } from '../../hooks/useOutbox';
-import { useSignOut } from '../../hooks/useSignOut';
 
 /** The name and role choice after a first sign-in. */
 export function WelcomeScreen() {

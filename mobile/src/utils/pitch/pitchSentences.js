@@ -1,10 +1,15 @@
 // Drafts a pitch. Each sentence states only what the profile, the card or the terms say.
 import dayjs from 'dayjs';
 import { FeeModel, InsuranceStatus } from '../../generated/api-enums';
-import { countOpenings, formatFeeAmount, formatServices, formatTownSummary } from '../formatCohost';
-import { formatHomeSize } from '../formatProperty';
+import {
+  countOpenings,
+  formatFeeAmount,
+  formatServices,
+  formatTownSummary,
+} from '../cohost/formatCohost';
 import { capitalizeText, formatCount, formatList, formatMoney } from '../formatText';
-import { getTown } from '../region';
+import { formatHomeSize } from '../property/formatProperty';
+import { getTown } from '../region/regionData';
 
 const MAX_SPECIALTY_COUNT = 3;
 

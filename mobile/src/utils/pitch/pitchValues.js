@@ -1,7 +1,7 @@
 // The values of the pitch builder's form. Drafts and queued pitches store them on the device.
 import dayjs from 'dayjs';
 import { FeeModel, Service } from '../../generated/api-enums';
-import { countOpenings, formatFee, formatFeeAmount } from '../formatCohost';
+import { countOpenings, formatFee, formatFeeAmount } from '../cohost/formatCohost';
 import { formatDate, formatIsoDate } from '../formatDate';
 import { formatCount, joinDetails } from '../formatText';
 

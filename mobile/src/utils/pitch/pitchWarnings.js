@@ -1,6 +1,6 @@
-import { formatFee } from '../formatCohost';
+import { formatFee } from '../cohost/formatCohost';
+import { parseNumber } from '../form/parseNumber';
 import { formatList, formatMoney, formatPercent } from '../formatText';
-import { parseNumber } from '../parseNumber';
 import { joinPitchSentences } from './pitchSentences';
 
 const AMOUNT_PATTERN = /\$ ?\d+(?:,\d{3})*(?:\.\d+)?k?|\d+(?:\.\d+)? ?%/gi;

@@ -1,5 +1,5 @@
 import { UpdateProfileLimits } from '../../generated/api-limits';
-import { countOpenings } from '../formatCohost';
+import { countOpenings } from '../cohost/formatCohost';
 import { formatCount } from '../formatText';
 
 export function getCapacityMaxLimits(capacityCurrent) {

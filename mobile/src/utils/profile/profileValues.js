@@ -1,6 +1,6 @@
 // Conversions between a profile, the values of its form, and an UpdateProfileDto.
 import { FeeModel } from '../../generated/api-enums';
-import { pickFields } from '../objectFields';
+import { pickFields } from '../form/objectFields';
 import { addSpecialty } from './specialties';
 
 const SCHEME_PATTERN = /^https?:\/\//i;

@@ -1,6 +1,6 @@
 import { PROFILE_STEPS, ProfileStepId, REQUIRED_FIELD_LABELS } from '../../constants/profileSteps';
 import { InsuranceStatus } from '../../generated/api-enums';
-import { countOpenings, formatFee, formatRating, formatTownSummary } from '../formatCohost';
+import { countOpenings, formatFee, formatRating, formatTownSummary } from '../cohost/formatCohost';
 import { formatDate } from '../formatDate';
 import { formatCount, formatList, joinDetails } from '../formatText';
 import { hasExpired } from './queuedProfile';

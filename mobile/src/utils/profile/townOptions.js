@@ -1,5 +1,5 @@
-import { formatTownSummary } from '../formatCohost';
-import { COUNTIES, formatCounty, searchTowns } from '../region';
+import { formatTownSummary } from '../cohost/formatCohost';
+import { COUNTIES, formatCounty, searchTowns } from '../region/regionData';
 
 /** The `label` and `options` of a ChipGroup for each county with a town that matches. */
 export function groupTownOptions(searchText) {

@@ -1,4 +1,4 @@
-import { listProfileFacts } from '../../../utils/describeCohost';
+import { listProfileFacts } from '../../../utils/cohost/describeCohost';
 import { ListCard, ListRow, Section } from '../../ui';
 
 export function FactsSection({ cohost }) {

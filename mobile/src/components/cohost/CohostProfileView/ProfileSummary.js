@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { defineStyles } from '../../../theme';
-import { listProfileStats } from '../../../utils/describeCohost';
-import { formatReplyTime, formatTownSummary } from '../../../utils/formatCohost';
+import { listProfileStats } from '../../../utils/cohost/describeCohost';
+import { formatReplyTime, formatTownSummary } from '../../../utils/cohost/formatCohost';
 import { Avatar, Badge, BadgeRow, buildTileShape, Column, StatCard, Text } from '../../ui';
 import { InsuranceBadge } from '../InsuranceBadge';
 

@@ -1,4 +1,4 @@
-import { describePublicRating, describeRatingSource } from '../../../utils/describeCohost';
+import { describePublicRating, describeRatingSource } from '../../../utils/cohost/describeCohost';
 import { buildExternalLinkProps, ListCard, ListRow, Section } from '../../ui';
 
 /** The rating from another site, and what "checked" and "reported" mean. */

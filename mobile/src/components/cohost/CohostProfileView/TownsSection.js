@@ -1,4 +1,4 @@
-import { listServiceAreas } from '../../../utils/describeCohost';
+import { listServiceAreas } from '../../../utils/cohost/describeCohost';
 import { ListCard, ListRow, Section } from '../../ui';
 
 export function TownsSection({ townIds }) {

@@ -5,7 +5,7 @@ import { RouteName } from '../../../constants/routeNames';
 import {
   useMarkNotificationsRead,
   useUnreadNotifications,
-} from '../../../hooks/useUnreadNotifications';
+} from '../../../hooks/notification/useUnreadNotifications';
 import { showErrorToast } from '../../../services/toasts';
 
 /** Warnings and report outcomes, until the user dismisses them. */

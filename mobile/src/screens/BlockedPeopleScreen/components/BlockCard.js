@@ -1,5 +1,5 @@
 import { Avatar, Button, Caption, Card, Column, Row, Text } from '../../../components/ui';
-import { useUnblock } from '../../../hooks/useBlocks';
+import { useUnblock } from '../../../hooks/account/useBlocks';
 import { formatDate } from '../../../utils/formatDate';
 import { joinDetails } from '../../../utils/formatText';
 

@@ -2,8 +2,8 @@ import { ListingHeadline } from '../../../components/claims/ListingHeadline';
 import { EmptyState, PagedList } from '../../../components/layout';
 import { Badge, BadgeRow, Card, Icon } from '../../../components/ui';
 import { RouteName } from '../../../constants/routeNames';
+import { useUnclaimedProperties } from '../../../hooks/property/useClaims';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useUnclaimedProperties } from '../../../hooks/useClaims';
 
 function ListingCard({ listing, onPress }) {
   return listing.canClaim ? (

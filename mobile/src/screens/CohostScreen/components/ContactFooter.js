@@ -2,7 +2,7 @@ import { Button, Caption, Column, IconButton, Row, Text } from '../../../compone
 import { FEE_UNIT_LABELS } from '../../../constants/labels';
 import { RouteName } from '../../../constants/routeNames';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { formatFeeAmount } from '../../../utils/formatCohost';
+import { formatFeeAmount } from '../../../utils/cohost/formatCohost';
 import { useStyles } from '../CohostScreen.styles';
 
 export function ContactFooter({ cohost }) {

@@ -1,6 +1,6 @@
 import { MenuButton } from '../../../components/ui';
 import { ReportTargetType } from '../../../generated/api-enums';
-import { useSafetyActions } from '../../../hooks/useSafetyActions';
+import { useSafetyActions } from '../../../hooks/account/useSafetyActions';
 
 export function ProfileMenu({ cohost }) {
   const actions = useSafetyActions({

@@ -1,6 +1,6 @@
 import { TextInput } from 'react-native';
 import { Caption, IconButton, Row } from '../../../components/ui';
-import { useMessageDraft } from '../../../hooks/useMessageDraft';
+import { useMessageDraft } from '../../../hooks/conversation/useMessageDraft';
 import { useTheme } from '../../../theme';
 import { useStyles } from '../ConversationScreen.styles';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Sheet, ToggleRow } from '../../../components/ui';
-import { useContactSharing } from '../../../hooks/useContactSharing';
-import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useCurrentUser } from '../../../hooks/account/useCurrentUser';
+import { useContactSharing } from '../../../hooks/conversation/useContactSharing';
 import { showErrorToast } from '../../../services/toasts';
 import { PhoneForm } from './PhoneForm';
 

@@ -1,7 +1,7 @@
 import { OtherPartyAvatar } from '../../../components/conversation/OtherPartyAvatar';
 import { BackButton } from '../../../components/layout';
 import { Caption, Column, MenuButton, Row, Text, Touchable } from '../../../components/ui';
-import { useConversationActions } from '../../../hooks/useConversationActions';
+import { useConversationActions } from '../../../hooks/conversation/useConversationActions';
 import { sizes } from '../../../theme';
 import { useStyles } from '../ConversationScreen.styles';
 

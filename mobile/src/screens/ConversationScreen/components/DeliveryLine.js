@@ -1,8 +1,8 @@
 import { Caption, Column, Icon, Row, TextButton } from '../../../components/ui';
 import { useOutbox } from '../../../hooks/useOutbox';
 import { useOutboxDiscard } from '../../../hooks/useOutboxDiscard';
+import { DeliveryStatus } from '../../../utils/conversation/messageRows';
 import { formatTime } from '../../../utils/formatDate';
-import { DeliveryStatus } from '../../../utils/messageRows';
 import { useStyles } from '../ConversationScreen.styles';
 
 const INDICATOR_BY_STATUS = {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Text } from '../../../components/ui';
 import { useTheme } from '../../../theme';
-import { formatMessageBody } from '../../../utils/formatConversation';
-import { DeliveryStatus } from '../../../utils/messageRows';
+import { formatMessageBody } from '../../../utils/conversation/formatConversation';
+import { DeliveryStatus } from '../../../utils/conversation/messageRows';
 import { useStyles } from '../ConversationScreen.styles';
 
 const RECEIVED_COLORS = { background: 'surfaceSunken', text: 'text' };

@@ -1,8 +1,12 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { FlatList } from 'react-native';
-import { usePendingMessages } from '../../../hooks/usePendingMessages';
-import { useReadReceipt } from '../../../hooks/useReadReceipt';
-import { isFirstOfDay, isLastOfGroup, prependPendingMessages } from '../../../utils/messageRows';
+import { usePendingMessages } from '../../../hooks/conversation/usePendingMessages';
+import { useReadReceipt } from '../../../hooks/conversation/useReadReceipt';
+import {
+  isFirstOfDay,
+  isLastOfGroup,
+  prependPendingMessages,
+} from '../../../utils/conversation/messageRows';
 import { useStyles } from '../ConversationScreen.styles';
 import { HistoryStatus } from './HistoryStatus';
 import { MessageRow } from './MessageRow';

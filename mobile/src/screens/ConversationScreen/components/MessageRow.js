@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Caption, Column } from '../../../components/ui';
+import { getDeliveryStatus } from '../../../utils/conversation/messageRows';
 import { formatRelativeDay } from '../../../utils/formatDate';
-import { getDeliveryStatus } from '../../../utils/messageRows';
 import { useStyles } from '../ConversationScreen.styles';
 import { DeliveryFailure, DeliveryLine } from './DeliveryLine';
 import { MessageBubble } from './MessageBubble';

@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { TextField } from '../../../components/form';
 import { Button, Text } from '../../../components/ui';
-import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { useFormSubmit } from '../../../hooks/form/useFormSubmit';
 
 export function PhoneForm({ email, onSubmit }) {
   const form = useForm({ defaultValues: { phone: '' } });

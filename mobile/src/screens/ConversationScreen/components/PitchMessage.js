@@ -2,8 +2,8 @@ import { PitchActions } from '../../../components/pitch/PitchActions';
 import { PitchTerms } from '../../../components/pitch/PitchTerms';
 import { Badge, BadgeRow, Card, Divider, Row, Text } from '../../../components/ui';
 import { PITCH_OUTCOME_BADGES } from '../../../constants/labels';
-import { usePitchReadReceipts } from '../../../hooks/usePitchReadReceipts';
-import { formatFee } from '../../../utils/formatCohost';
+import { usePitchReadReceipts } from '../../../hooks/pitch/usePitchReadReceipts';
+import { formatFee } from '../../../utils/cohost/formatCohost';
 import { useStyles } from '../ConversationScreen.styles';
 
 export function PitchMessage({ pitch, conversation }) {

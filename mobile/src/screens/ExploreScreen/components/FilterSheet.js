@@ -10,7 +10,7 @@ import {
   ToggleRow,
 } from '../../../components/ui';
 import { FEE_MODEL_OPTIONS, SERVICE_OPTIONS } from '../../../constants/labels';
-import { ResultType } from '../../../hooks/useSearchResults';
+import { ResultType } from '../../../hooks/discovery/useSearchResults';
 import {
   clearSearchFilters,
   updateSearchFilters,

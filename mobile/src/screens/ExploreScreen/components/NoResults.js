@@ -1,8 +1,8 @@
 import { ApprovalRequiredState } from '../../../components/cohost/ApprovalRequiredState';
 import { EmptyState } from '../../../components/layout';
-import { ResultType } from '../../../hooks/useSearchResults';
+import { ResultType } from '../../../hooks/discovery/useSearchResults';
 import { clearSearchFilters, setSearchLocation, useSearchStore } from '../../../stores/searchStore';
-import { formatCounty, getTown } from '../../../utils/region';
+import { formatCounty, getTown } from '../../../utils/region/regionData';
 
 function buildWiderSearchAction({ townId, county }) {
   if (townId) {

@@ -1,7 +1,7 @@
 import { LocationPicker } from '../../../components/region/LocationPicker';
 import { Card, ChipGroup, Column, Row, SegmentedControl, Text } from '../../../components/ui';
 import { SERVICE_OPTIONS, toOptions } from '../../../constants/labels';
-import { ResultType } from '../../../hooks/useSearchResults';
+import { ResultType } from '../../../hooks/discovery/useSearchResults';
 import {
   SearchTarget,
   setSearchLocation,

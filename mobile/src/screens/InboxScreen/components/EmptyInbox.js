@@ -1,8 +1,8 @@
 import { EmptyState } from '../../../components/layout';
 import { RouteName } from '../../../constants/routeNames';
 import { Role } from '../../../generated/api-enums';
+import { useCurrentUser } from '../../../hooks/account/useCurrentUser';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useCurrentUser } from '../../../hooks/useCurrentUser';
 
 const OWNER_PROMPT = {
   message: 'Pitches and replies from co-hosts will show up here.',

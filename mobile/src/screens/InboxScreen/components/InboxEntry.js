@@ -1,6 +1,6 @@
 import { OtherPartyAvatar } from '../../../components/conversation/OtherPartyAvatar';
 import { Badge, Caption, Card, Column, CountBadge, Row, Text } from '../../../components/ui';
-import { formatMessagePreview } from '../../../utils/formatConversation';
+import { formatMessagePreview } from '../../../utils/conversation/formatConversation';
 import { formatTimeOrDate } from '../../../utils/formatDate';
 
 function getStatusBadge({ pendingItems, isReadOnly }) {

@@ -2,8 +2,8 @@ import { CohostHeadline } from '../../../components/cohost/CohostCard';
 import { TextField } from '../../../components/form';
 import { Screen, ScrollBody } from '../../../components/layout';
 import { Button, Caption, Divider, Notice } from '../../../components/ui';
-import { useInquiryForm } from '../../../hooks/useInquiryForm';
-import { findInquiryRestriction } from '../../../utils/inquiryRules';
+import { useInquiryForm } from '../../../hooks/conversation/useInquiryForm';
+import { findInquiryRestriction } from '../../../utils/conversation/inquiryRules';
 import { PropertyPicker } from './PropertyPicker';
 
 export function InquiryForm({ kind, cohost, propertiesQuery }) {

@@ -9,12 +9,15 @@ import {
   Section,
   TextButton,
 } from '../../../components/ui';
+import { useMayHaveConversation } from '../../../hooks/conversation/useInbox';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useMayHaveConversation } from '../../../hooks/useInbox';
 import { sizes } from '../../../theme';
-import { formatPropertySummary } from '../../../utils/formatOwnProperty';
+import {
+  describeInquiryDisclosure,
+  findInquiryRestriction,
+} from '../../../utils/conversation/inquiryRules';
 import { joinDetails } from '../../../utils/formatText';
-import { describeInquiryDisclosure, findInquiryRestriction } from '../../../utils/inquiryRules';
+import { formatPropertySummary } from '../../../utils/property/formatOwnProperty';
 
 function PropertyOption({ kind, cohost, property, isSelected, onSelect }) {
   const navigation = useAppNavigation();

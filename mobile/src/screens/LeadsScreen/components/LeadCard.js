@@ -4,10 +4,10 @@ import { LeadBadges } from '../../../components/lead/LeadBadges';
 import { LeadSummary } from '../../../components/lead/LeadSummary';
 import { Button, Card, Column, IconButton, Row, Touchable } from '../../../components/ui';
 import { RouteName } from '../../../constants/routeNames';
+import { useLeadActions } from '../../../hooks/lead/useLeadUpdates';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useLeadActions } from '../../../hooks/useLeadUpdates';
-import { formatLeadTitle } from '../../../utils/formatLead';
-import { isReminderDue } from '../../../utils/leadUpdates';
+import { formatLeadTitle } from '../../../utils/lead/formatLead';
+import { isReminderDue } from '../../../utils/lead/leadUpdates';
 import { useStyles } from '../LeadsScreen.styles';
 import { ReminderSwipeable } from './ReminderSwipeable';
 

@@ -3,7 +3,7 @@ import { StagePicker } from '../../../components/lead/StagePicker';
 import { Button, Sheet, Text } from '../../../components/ui';
 import { RouteName } from '../../../constants/routeNames';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { formatLeadTitle } from '../../../utils/formatLead';
+import { formatLeadTitle } from '../../../utils/lead/formatLead';
 
 export function LeadDetailsSheet({ lead, isOpen, onClose }) {
   const navigation = useAppNavigation();

@@ -1,7 +1,7 @@
 import { Notice } from '../../../components/ui';
 import { NotificationPermission } from '../../../constants/notifications';
 import { useServices } from '../../../context/ServicesContext';
-import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
+import { useNotificationPermission } from '../../../hooks/notification/useNotificationPermission';
 
 export function PermissionNotice() {
   const { pushService } = useServices();

@@ -10,9 +10,9 @@ import {
   Row,
   Text,
 } from '../../../components/ui';
+import { useStepProgress } from '../../../hooks/profile/useOwnProfile';
+import { useProfilePhoto } from '../../../hooks/profile/useProfilePhotos';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useStepProgress } from '../../../hooks/useOwnProfile';
-import { useProfilePhoto } from '../../../hooks/useProfilePhotos';
 import { describeProfileStatus, getMainAction } from '../../../utils/profile/profileStatus';
 import { StepState } from '../../../utils/profile/stepProgress';
 

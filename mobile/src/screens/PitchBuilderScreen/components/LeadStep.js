@@ -3,8 +3,8 @@ import { LeadBadges } from '../../../components/lead/LeadBadges';
 import { LeadSummary } from '../../../components/lead/LeadSummary';
 import { Card, StepHeader } from '../../../components/ui';
 import { RouteName } from '../../../constants/routeNames';
+import { useLeads } from '../../../hooks/lead/useLeads';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useLeads } from '../../../hooks/useLeads';
 import { PitchStep } from '../../../utils/pitch/pitchValues';
 import { SCREEN_PROPS } from '../screenProps';
 

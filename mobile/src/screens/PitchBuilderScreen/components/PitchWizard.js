@@ -1,8 +1,8 @@
 import { Screen, ScrollBody } from '../../../components/layout';
 import { Button, IconButton, Notice, Row, StepHeader } from '../../../components/ui';
+import { useFormSubmit } from '../../../hooks/form/useFormSubmit';
+import { usePitchForm } from '../../../hooks/pitch/usePitchForm';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { usePitchForm } from '../../../hooks/usePitchForm';
 import { useSystemBack } from '../../../hooks/useSystemBack';
 import { showWriteToast } from '../../../services/toasts';
 import { requestConfirmation } from '../../../stores/dialogStore';

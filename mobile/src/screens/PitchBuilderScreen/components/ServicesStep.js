@@ -1,7 +1,7 @@
 import { ChoiceField } from '../../../components/form';
 import { PropertyCardView } from '../../../components/property/PropertyCardView';
 import { SERVICE_OPTIONS } from '../../../constants/labels';
-import { formatServices } from '../../../utils/formatCohost';
+import { formatServices } from '../../../utils/cohost/formatCohost';
 
 export function ServicesStep({ form, lead, profile }) {
   // A draft can hold a service that has since left the profile, and needs its chip to drop it.

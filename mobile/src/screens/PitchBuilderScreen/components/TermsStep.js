@@ -4,7 +4,7 @@ import { CalendarField, ChoiceField, NumberField } from '../../../components/for
 import { Column, Section } from '../../../components/ui';
 import { FeeModel, Service } from '../../../generated/api-enums';
 import { CreatePitchLimits } from '../../../generated/api-limits';
-import { countOpenings } from '../../../utils/formatCohost';
+import { countOpenings } from '../../../utils/cohost/formatCohost';
 
 const CLEANING_OPTIONS = [
   { value: false, label: 'Included' },

@@ -5,10 +5,10 @@ import { CardThumbnail } from '../../../components/property/PropertyCardView';
 import { Caption, Card, Column, Notice, Row, Text, TextButton } from '../../../components/ui';
 import { CreatePitchLimits } from '../../../generated/api-limits';
 import { requestConfirmation } from '../../../stores/dialogStore';
-import { formatCardTitle } from '../../../utils/formatProperty';
 import { joinPitchSentences } from '../../../utils/pitch/pitchSentences';
 import { formatTermsSummary } from '../../../utils/pitch/pitchValues';
 import { getAmountWarning, listStaleSentenceWarnings } from '../../../utils/pitch/pitchWarnings';
+import { formatCardTitle } from '../../../utils/property/formatProperty';
 
 export function TextStep({ form, lead, onEditTerms, onResetText }) {
   const values = useWatch({ control: form.control });

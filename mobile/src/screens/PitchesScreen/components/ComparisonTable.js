@@ -6,7 +6,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { Caption, Card, Column, IconButton, Row } from '../../../components/ui';
-import { buildComparisonRows } from '../../../utils/pitchComparison';
+import { buildComparisonRows } from '../../../utils/pitch/pitchComparison';
 import { computeTableLayout, MAX_LABEL_SCALE } from '../computeTableLayout';
 import { useStyles } from '../PitchesScreen.styles';
 import { ChatCell, CohostCell, ValueCell } from './ComparisonCells';

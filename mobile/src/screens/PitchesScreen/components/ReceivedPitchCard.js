@@ -16,9 +16,9 @@ import {
 import { PITCH_OUTCOME_BADGES } from '../../../constants/labels';
 import { RouteName } from '../../../constants/routeNames';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { listSenderFacts } from '../../../utils/describePitchSender';
 import { formatRelativeDay } from '../../../utils/formatDate';
-import { formatYearlyCost, MISSING_COST_LABELS } from '../../../utils/formatPitch';
+import { listSenderFacts } from '../../../utils/pitch/describePitchSender';
+import { formatYearlyCost, MISSING_COST_LABELS } from '../../../utils/pitch/formatPitch';
 import { useStyles } from '../PitchesScreen.styles';
 
 function YearlyCost({ pitch }) {

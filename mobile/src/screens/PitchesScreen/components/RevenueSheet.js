@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { NumberField } from '../../../components/form';
 import { Button, Sheet } from '../../../components/ui';
 import { UpdatePropertyLimits } from '../../../generated/api-limits';
-import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { useFormSubmit } from '../../../hooks/form/useFormSubmit';
 import { useQueuedWrite } from '../../../hooks/useOutbox';
 import { showWriteToast } from '../../../services/toasts';
 

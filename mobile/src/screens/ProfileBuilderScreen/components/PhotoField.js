@@ -13,7 +13,7 @@ import {
   Row,
   Touchable,
 } from '../../../components/ui';
-import { useProfilePhoto, useProfilePhotoPicker } from '../../../hooks/useProfilePhotos';
+import { useProfilePhoto, useProfilePhotoPicker } from '../../../hooks/profile/useProfilePhotos';
 import { THUMBNAIL_SIZE, useStyles } from '../ProfileBuilderScreen.styles';
 import { UploadStatus } from './UploadStatus';
 

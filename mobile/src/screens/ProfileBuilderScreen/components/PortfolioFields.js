@@ -4,7 +4,7 @@ import { FieldFrame, TextField } from '../../../components/form';
 import { Button, Caption, Card, Photo, Section } from '../../../components/ui';
 import { ProfileStepId } from '../../../constants/profileSteps';
 import { UpdatePortfolioItemLimits, UpdateProfileLimits } from '../../../generated/api-limits';
-import { useProfilePhoto, useProfilePhotoPicker } from '../../../hooks/useProfilePhotos';
+import { useProfilePhoto, useProfilePhotoPicker } from '../../../hooks/profile/useProfilePhotos';
 import { useStyles } from '../ProfileBuilderScreen.styles';
 import { RemoveItemButton } from './RemoveItemButton';
 import { UploadStatus } from './UploadStatus';

@@ -4,10 +4,10 @@ import { Button, Caption, Column, Row, StepHeader, TextButton } from '../../../c
 import { PROFILE_STEPS, ProfileStepId } from '../../../constants/profileSteps';
 import { RouteName } from '../../../constants/routeNames';
 import { ProfileStatus } from '../../../generated/api-enums';
+import { useFormSubmit } from '../../../hooks/form/useFormSubmit';
+import { useIsAddingProfilePhotos } from '../../../hooks/profile/useProfilePhotos';
+import { useProfileStepForm } from '../../../hooks/profile/useProfileStepForm';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useIsAddingProfilePhotos } from '../../../hooks/useProfilePhotos';
-import { useProfileStepForm } from '../../../hooks/useProfileStepForm';
 import { useSystemBack } from '../../../hooks/useSystemBack';
 import { showWriteToast } from '../../../services/toasts';
 import { useStyles } from '../ProfileBuilderScreen.styles';

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { FieldFrame, SearchBox } from '../../../components/form';
 import { ChipGroup, Column, Notice } from '../../../components/ui';
-import { validateChoice } from '../../../utils/fieldRules';
+import { validateChoice } from '../../../utils/form/fieldRules';
 import { formatCount } from '../../../utils/formatText';
-import { COVERAGE_TEXT } from '../../../utils/locations';
 import { groupTownOptions } from '../../../utils/profile/townOptions';
+import { COVERAGE_TEXT } from '../../../utils/region/locations';
 import { CountyCard } from './CountyCard';
 
 export function TownsStep({ form }) {

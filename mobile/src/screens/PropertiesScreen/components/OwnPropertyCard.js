@@ -4,7 +4,7 @@ import { PropertyCover } from '../../../components/owner/PropertyCover';
 import { Caption, Card, Column, Row, Text, Touchable } from '../../../components/ui';
 import { RouteName } from '../../../constants/routeNames';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { formatPropertySummary } from '../../../utils/formatOwnProperty';
+import { formatPropertySummary } from '../../../utils/property/formatOwnProperty';
 import { useStyles } from '../PropertiesScreen.styles';
 
 export function OwnPropertyCard({ property }) {

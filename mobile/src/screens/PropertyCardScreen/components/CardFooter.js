@@ -1,7 +1,7 @@
 import { Button, Caption, Notice, Row } from '../../../components/ui';
 import { RouteName } from '../../../constants/routeNames';
+import { useUnsentPitch } from '../../../hooks/pitch/useUnsentPitch';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useUnsentPitch } from '../../../hooks/useUnsentPitch';
 
 function getPitchLabel({ draft, refusedItem }) {
   if (refusedItem) {

@@ -1,7 +1,7 @@
 import { Section } from '../../../components/ui';
 import { LocationPrecision } from '../../../generated/api-enums';
 import { LocationMap } from '../../../platform/LocationMap';
-import { getCounty, getTown } from '../../../utils/region';
+import { getCounty, getTown } from '../../../utils/region/regionData';
 
 export function CardLocation({ card }) {
   const { lat, lng } = card.townId ? getTown(card.townId) : getCounty(card.county);

@@ -12,7 +12,7 @@ import {
 import { TIER_LABELS } from '../../../constants/labels';
 import { RouteName } from '../../../constants/routeNames';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { formatCardDetails, formatCardTitle } from '../../../utils/formatProperty';
+import { formatCardDetails, formatCardTitle } from '../../../utils/property/formatProperty';
 
 const MISSING_BAND = 'Not shared';
 

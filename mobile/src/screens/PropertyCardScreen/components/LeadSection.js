@@ -3,7 +3,7 @@ import { FitBreakdown } from '../../../components/lead/FitBreakdown';
 import { ReminderSheet } from '../../../components/lead/ReminderSheet';
 import { StagePicker } from '../../../components/lead/StagePicker';
 import { Card, Divider, ListCard, ListRow, Section } from '../../../components/ui';
-import { formatReminder } from '../../../utils/formatLead';
+import { formatReminder } from '../../../utils/lead/formatLead';
 
 export function LeadSection({ lead }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);

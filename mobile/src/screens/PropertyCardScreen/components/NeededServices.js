@@ -1,6 +1,6 @@
 import { Badge, Caption, ListCard, ListRow, Section } from '../../../components/ui';
 import { SERVICE_OPTIONS } from '../../../constants/labels';
-import { usePublishedProfile } from '../../../hooks/usePublishedProfile';
+import { usePublishedProfile } from '../../../hooks/profile/usePublishedProfile';
 
 export function NeededServices({ services }) {
   const offeredServices = usePublishedProfile().data?.services;

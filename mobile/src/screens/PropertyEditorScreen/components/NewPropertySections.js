@@ -3,7 +3,7 @@ import { AddPhotosButton, MAX_PHOTO_COUNT } from '../../../components/owner/AddP
 import { PhotoGrid } from '../../../components/owner/PhotoGrid';
 import { PrivacyControls } from '../../../components/owner/PrivacyControls';
 import { Section } from '../../../components/ui';
-import { excludePhoto } from '../../../utils/photoOrder';
+import { excludePhoto } from '../../../utils/property/photoOrder';
 
 const addLocalUrls = (photo) => ({ ...photo, url: photo.uri, thumbnailUrl: photo.uri });
 

@@ -3,9 +3,9 @@ import { Button, ListCard, ListRow } from '../../../components/ui';
 import { PROPERTY_ACTION_LABELS, STOP_ACTIONS } from '../../../constants/propertyLabels';
 import { RouteName } from '../../../constants/routeNames';
 import { PropertyStatus } from '../../../generated/api-enums';
+import { useSearchStop } from '../../../hooks/property/usePropertyActions';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useSearchStop } from '../../../hooks/usePropertyActions';
-import { findPublishAction } from '../../../utils/publication';
+import { findPublishAction } from '../../../utils/property/publication';
 
 export function PrimaryAction({ property }) {
   const navigation = useAppNavigation();

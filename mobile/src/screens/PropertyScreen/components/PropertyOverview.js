@@ -16,9 +16,9 @@ import {
 import { PROPERTY_STATUS_DESCRIPTIONS } from '../../../constants/propertyLabels';
 import { RouteName } from '../../../constants/routeNames';
 import { PropertyStatus } from '../../../generated/api-enums';
+import { useDisplayablePhotos } from '../../../hooks/property/usePropertyPhotos';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useDisplayablePhotos } from '../../../hooks/usePropertyPhotos';
-import { formatTownAndCounty } from '../../../utils/formatOwnProperty';
+import { formatTownAndCounty } from '../../../utils/property/formatOwnProperty';
 import { useStyles } from '../PropertyScreen.styles';
 
 function PropertyGallery({ property }) {

@@ -1,5 +1,5 @@
 import { Avatar, Button, Caption, Column, Divider, Row, Text } from '../../../components/ui';
-import { useRevealEnding } from '../../../hooks/useReveal';
+import { useRevealEnding } from '../../../hooks/conversation/useReveal';
 
 export function RevealRow({ property }) {
   const { confirmRevealEnd, isEnding } = useRevealEnding(property);

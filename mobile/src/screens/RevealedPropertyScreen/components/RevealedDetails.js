@@ -5,7 +5,7 @@ import {
   PropertyStats,
 } from '../../../components/property/PropertySections';
 import { Column, Notice, PhotoCarousel, Section, Text } from '../../../components/ui';
-import { formatTownAndCounty } from '../../../utils/formatOwnProperty';
+import { formatTownAndCounty } from '../../../utils/property/formatOwnProperty';
 
 export function RevealedDetails({ property }) {
   const { title, ownerName, photos, brief, servicesNeeded, listingUrl } = property;

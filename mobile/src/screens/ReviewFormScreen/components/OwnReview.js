@@ -1,8 +1,8 @@
 import { Screen, ScrollBody } from '../../../components/layout';
 import { Button, Notice } from '../../../components/ui';
+import { useFormSubmit } from '../../../hooks/form/useFormSubmit';
+import { useQueuedForm } from '../../../hooks/form/useQueuedForm';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useQueuedForm } from '../../../hooks/useQueuedForm';
 import { ReviewFields } from './ReviewFields';
 import { ReviewStatus } from './ReviewStatus';
 

@@ -1,7 +1,7 @@
 import { EmptyState, ScrollBody } from '../../../components/layout';
 import { Caption, Card, Stars, Text } from '../../../components/ui';
 import { RELATIONSHIP_LABELS } from '../../../constants/labels';
-import { describeReviewStatus } from '../../../utils/describeReviewStatus';
+import { describeReviewStatus } from '../../../utils/cohost/describeReviewStatus';
 import { joinDetails } from '../../../utils/formatText';
 
 export function ReviewStatus({ cohost, eligibility, queuedItem }) {

@@ -2,8 +2,8 @@ import { useForm } from 'react-hook-form';
 import { TextField } from '../../../components/form';
 import { Button, Caption, Divider, Row, Text } from '../../../components/ui';
 import { useServices } from '../../../context/ServicesContext';
-import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useCodeRequest, usePlatformSignIn } from '../../../hooks/useSignIn';
+import { useCodeRequest, usePlatformSignIn } from '../../../hooks/account/useSignIn';
+import { useFormSubmit } from '../../../hooks/form/useFormSubmit';
 import { useStyles } from '../SignInScreen.styles';
 import { LegalLinks } from './LegalLinks';
 

@@ -3,8 +3,11 @@ import { ListCard, ListRow } from '../../../components/ui';
 import { REINSTATEMENT_PROMPT, SUSPENSION_PROMPT } from '../../../constants/reasonPrompts';
 import { RouteName } from '../../../constants/routeNames';
 import { ProfileStatus } from '../../../generated/api-enums';
+import {
+  useCohostReinstatement,
+  useCohostSuspension,
+} from '../../../hooks/staff/useStaffMutations';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useCohostReinstatement, useCohostSuspension } from '../../../hooks/useStaffMutations';
 
 export function CohostActions({ profile }) {
   const { navigate } = useAppNavigation();

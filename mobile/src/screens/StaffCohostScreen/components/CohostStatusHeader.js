@@ -1,6 +1,6 @@
 import { Avatar, Badge, BadgeRow, Column, Notice, Row, Text } from '../../../components/ui';
 import { PROFILE_STATUS_BADGES } from '../../../constants/staffLabels';
-import { formatBusinessName } from '../../../utils/describeStaffProfile';
+import { formatBusinessName } from '../../../utils/staff/describeStaffProfile';
 
 export function CohostStatusHeader({ profile }) {
   const name = formatBusinessName(profile);

@@ -2,7 +2,7 @@ import { ConflictNotice } from '../../../components/staff/ConflictNotice';
 import { ProfileEvidence } from '../../../components/staff/ProfileEvidence';
 import { VerificationToggles } from '../../../components/staff/VerificationToggles';
 import { Card } from '../../../components/ui';
-import { useCohostVerification } from '../../../hooks/useStaffMutations';
+import { useCohostVerification } from '../../../hooks/staff/useStaffMutations';
 
 export function VerificationCard({ profile }) {
   const verification = useCohostVerification(profile);

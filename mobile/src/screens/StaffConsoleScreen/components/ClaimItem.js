@@ -7,7 +7,7 @@ import { Divider, IconTile, Notice } from '../../../components/ui';
 import { CLAIM_REJECTION_PROMPT } from '../../../constants/reasonPrompts';
 import { QueueName } from '../../../constants/staffLabels';
 import { joinDetails } from '../../../utils/formatText';
-import { describeClaimApproval, describeItemAge } from '../../../utils/staffQueue';
+import { describeClaimApproval, describeItemAge } from '../../../utils/staff/staffQueue';
 import { DecisionButtons } from './DecisionButtons';
 import { QueueCard } from './QueueCard';
 

@@ -1,7 +1,7 @@
 import { ReasonButton } from '../../../components/staff/ReasonButton';
 import { Button, Row } from '../../../components/ui';
 import { DecisionStatus } from '../../../generated/api-enums';
-import { useQueueDecision } from '../../../hooks/useStaffMutations';
+import { useQueueDecision } from '../../../hooks/staff/useStaffMutations';
 import { showErrorToast, showSuccessToast } from '../../../services/toasts';
 import { requestConfirmation } from '../../../stores/dialogStore';
 

@@ -9,7 +9,7 @@ import {
 } from '../../../constants/reasonPrompts';
 import { QueueName } from '../../../constants/staffLabels';
 import { ProfileStatus } from '../../../generated/api-enums';
-import { formatProfileSummary } from '../../../utils/describeStaffProfile';
+import { formatProfileSummary } from '../../../utils/staff/describeStaffProfile';
 import { DecisionButtons } from './DecisionButtons';
 import { QueueCard } from './QueueCard';
 

@@ -1,7 +1,7 @@
 import { VersionGate } from '../../../components/staff/VersionGate';
 import { Badge, Caption, Card, Column, Row, Text, Touchable } from '../../../components/ui';
 import { joinDetails } from '../../../utils/formatText';
-import { describeItemAge } from '../../../utils/staffQueue';
+import { describeItemAge } from '../../../utils/staff/staffQueue';
 import { useStyles } from '../StaffConsoleScreen.styles';
 
 export function QueueCard({

@@ -3,8 +3,8 @@ import { Column } from '../../../components/ui';
 import { REPORT_ACTION_PROMPTS, REPORT_DISMISSAL_PROMPT } from '../../../constants/reasonPrompts';
 import { QueueName } from '../../../constants/staffLabels';
 import { DecisionStatus } from '../../../generated/api-enums';
-import { useQueueDecision } from '../../../hooks/useStaffMutations';
-import { formatReportTarget } from '../../../utils/describeModeration';
+import { useQueueDecision } from '../../../hooks/staff/useStaffMutations';
+import { formatReportTarget } from '../../../utils/staff/describeModeration';
 
 const PRIVATE_SEARCH_NOTICE = {
   tone: 'private',

@@ -7,8 +7,8 @@ import { REPORT_CATEGORY_LABELS, REPORT_TARGET_NOUNS } from '../../../constants/
 import { RouteName } from '../../../constants/routeNames';
 import { ReportTargetType } from '../../../generated/api-enums';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { formatReportTarget } from '../../../utils/describeModeration';
 import { formatCount } from '../../../utils/formatText';
+import { formatReportTarget } from '../../../utils/staff/describeModeration';
 import { QueueCard } from './QueueCard';
 import { ReportActions } from './ReportActions';
 

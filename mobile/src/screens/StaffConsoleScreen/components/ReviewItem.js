@@ -4,8 +4,8 @@ import { Quote } from '../../../components/staff/Quote';
 import { Avatar, DefinitionList, Stars } from '../../../components/ui';
 import { REVIEW_REJECTION_PROMPT } from '../../../constants/reasonPrompts';
 import { QueueName } from '../../../constants/staffLabels';
-import { listReviewFacts } from '../../../utils/describeModeration';
 import { formatCount } from '../../../utils/formatText';
+import { listReviewFacts } from '../../../utils/staff/describeModeration';
 import { DecisionButtons } from './DecisionButtons';
 import { QueueCard } from './QueueCard';
 

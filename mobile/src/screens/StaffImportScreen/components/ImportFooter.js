@@ -1,6 +1,6 @@
 import { Button } from '../../../components/ui';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { countWrittenRows, formatWrittenRows } from '../../../utils/describeImport';
+import { countWrittenRows, formatWrittenRows } from '../../../utils/staff/describeImport';
 
 export function ImportFooter({ csvImport, format }) {
   const navigation = useAppNavigation();

@@ -10,12 +10,12 @@ import {
   Text,
 } from '../../../components/ui';
 import { ImportAction } from '../../../generated/api-enums';
+import { formatList, joinDetails } from '../../../utils/formatText';
 import {
   formatCellLocation,
   formatTruncation,
   listImportStats,
-} from '../../../utils/describeImport';
-import { formatList, joinDetails } from '../../../utils/formatText';
+} from '../../../utils/staff/describeImport';
 import { useStyles } from '../StaffImportScreen.styles';
 
 const PREVIEW_ROW_COUNT = 25;

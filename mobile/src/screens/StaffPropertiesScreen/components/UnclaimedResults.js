@@ -1,8 +1,8 @@
 import { ListingHeadline } from '../../../components/claims/ListingHeadline';
 import { EmptyState, PagedList } from '../../../components/layout';
 import { Card, IconButton } from '../../../components/ui';
-import { useUnclaimedProperties } from '../../../hooks/useClaims';
-import { useUnclaimedPropertyRemoval } from '../../../hooks/useStaffMutations';
+import { useUnclaimedProperties } from '../../../hooks/property/useClaims';
+import { useUnclaimedPropertyRemoval } from '../../../hooks/staff/useStaffMutations';
 import { requestConfirmation } from '../../../stores/dialogStore';
 
 export function UnclaimedResults({ address }) {

@@ -3,10 +3,10 @@ import { CalendarField, NumberField, TextField } from '../../../components/form'
 import { Screen, ScrollBody } from '../../../components/layout';
 import { Button, Text } from '../../../components/ui';
 import { UpdateTownStatsLimits as limits } from '../../../generated/api-limits';
+import { useDiscardGuard } from '../../../hooks/form/useDiscardGuard';
+import { useFormSubmit } from '../../../hooks/form/useFormSubmit';
+import { useTownStatsRemoval, useTownStatsUpdate } from '../../../hooks/staff/useStaffMutations';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useTownStatsRemoval, useTownStatsUpdate } from '../../../hooks/useStaffMutations';
 import { requestConfirmation } from '../../../stores/dialogStore';
 
 /** @param {{ town: import('../../../generated/api-types').StaffTownDto }} props */

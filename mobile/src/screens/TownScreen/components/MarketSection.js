@@ -8,7 +8,7 @@ import {
   StatCard,
   Text,
 } from '../../../components/ui';
-import { formatStatsSource, listMarketStats } from '../../../utils/describeMarket';
+import { formatStatsSource, listMarketStats } from '../../../utils/region/describeMarket';
 import { TypicalFeeCard } from './TypicalFeeCard';
 
 function NoFiguresCard({ townName }) {

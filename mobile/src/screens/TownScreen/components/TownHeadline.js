@@ -1,8 +1,8 @@
 import { RegionOutline } from '../../../components/illustrations/RegionOutline';
 import { Badge, BadgeRow, Column, Row, Text } from '../../../components/ui';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
-import { formatCohostCount, formatOwnerCount } from '../../../utils/locationCounts';
-import { formatCounty } from '../../../utils/region';
+import { formatCohostCount, formatOwnerCount } from '../../../utils/region/locationCounts';
+import { formatCounty } from '../../../utils/region/regionData';
 
 export function TownHeadline({ town, counts }) {
   // In a narrow window, the outline would force a line break inside "Brodheadsville".

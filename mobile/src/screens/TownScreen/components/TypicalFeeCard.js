@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Caption, Card, Row, Text } from '../../../components/ui';
-import { computeFeeBarLayout, formatFeeRange } from '../../../utils/describeMarket';
 import { formatPercent } from '../../../utils/formatText';
-import { formatCohostCount } from '../../../utils/locationCounts';
+import { computeFeeBarLayout, formatFeeRange } from '../../../utils/region/describeMarket';
+import { formatCohostCount } from '../../../utils/region/locationCounts';
 import { useStyles } from '../TownScreen.styles';
 
 /** @param {{ typicalFee: import('../../../generated/api-types').TypicalFeeDto }} props */

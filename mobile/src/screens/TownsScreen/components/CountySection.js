@@ -2,8 +2,8 @@ import { RegionOutline } from '../../../components/illustrations/RegionOutline';
 import { Caption, Column, ListCard, ListRow, Row, Text } from '../../../components/ui';
 import { RouteName } from '../../../constants/routeNames';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { formatLocationCounts } from '../../../utils/locationCounts';
-import { formatCounty } from '../../../utils/region';
+import { formatLocationCounts } from '../../../utils/region/locationCounts';
+import { formatCounty } from '../../../utils/region/regionData';
 import { useStyles } from '../TownsScreen.styles';
 
 export function CountySection({ group }) {

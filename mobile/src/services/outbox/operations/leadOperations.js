@@ -2,8 +2,8 @@ import { updateLead } from '../../../api/leads';
 import { createPitch } from '../../../api/pitches';
 import { RouteName } from '../../../constants/routeNames';
 import { LeadStage } from '../../../generated/api-enums';
-import { formatCardTitle } from '../../../utils/formatProperty';
 import { toCreatePitchDto } from '../../../utils/pitch/pitchValues';
+import { formatCardTitle } from '../../../utils/property/formatProperty';
 import { cacheLeadUpdate } from '../../leadCache';
 
 /** What sending a pitch changes in its lead. */

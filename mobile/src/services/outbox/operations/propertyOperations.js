@@ -8,8 +8,8 @@ import {
 import { RouteName } from '../../../constants/routeNames';
 import { PropertyStatus } from '../../../generated/api-enums';
 import { createQueuedFilePart } from '../../../platform/uploadFiles';
-import { excludePhoto } from '../../../utils/photoOrder';
-import { toPropertyBody } from '../../../utils/propertyValues';
+import { excludePhoto } from '../../../utils/property/photoOrder';
+import { toPropertyBody } from '../../../utils/property/propertyValues';
 import { cacheProperty, updateCachedPhotos } from '../../propertyCache';
 import { refreshQueries } from '../../queryClient';
 

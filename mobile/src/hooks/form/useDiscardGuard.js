@@ -1,0 +1,34 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { addUnloadGuard } from '../../platform/unloadGuard';
+import { requestConfirmation } from '../../stores/dialogStore';
+
+/**
+ * Asks before leaving a screen with unsaved input.
+ * Returns a function to call once the input is saved, before navigating away.
+ */
+export function useDiscardGuard(hasUnsavedChanges) {
+  const navigation = useNavigation();
+  const isLeavingAllowedRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const shouldLeave =
+      isLeavingAllowedRef.current ||
+      (await requestConfirmation({
+        title: 'Discard your changes?',
+        message: 'What you entered here hasn’t been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (shouldLeave) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  useEffect(() => (hasUnsavedChanges ? addUnloadGuard() : undefined), [hasUnsavedChanges]);
+
+  return function allowLeaving() {
+    isLeavingAllowedRef.current = true;
+  };
+}
