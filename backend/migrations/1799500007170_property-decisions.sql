@@ -7,7 +7,7 @@ BEGIN
   PERFORM log_decision('property', NEW.id, NEW.owner_id, 'property_' || verb, NULL);
   PERFORM enqueue_notification(
     NEW.owner_id, 'decision', format('We %s one of your properties', verb),
-    'Open My Properties to see the change.', '/properties'
+    'Open My Properties to see the change.', '/account'
   );
   RETURN NULL;
 END

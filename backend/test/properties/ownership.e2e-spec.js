@@ -91,7 +91,7 @@ describe('staff', () => {
 
       await sendRequest(await withStaffCaller(property));
 
-      expect(await listNotifications(property.owner)).toMatchObject([{ path: '/properties' }]);
+      expect(await listNotifications(property.owner)).toMatchObject([{ path: '/account' }]);
     });
 
     it('leave no entry when they are that owner', async () => {

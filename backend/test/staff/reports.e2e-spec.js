@@ -6,7 +6,7 @@ import {
   createSeekingProperty,
   createStaff,
 } from '../factories';
-import { queryAsAdmin } from '../support/database';
+import { queryAsAdmin, queryAsUser, updateRow } from '../support/database';
 import { createReport } from './moderation-factories';
 import {
   approveItem,
@@ -150,6 +150,19 @@ describe('a report on a conversation', () => {
     await approveItem('reports', await createConversationReport('cohost'), { reason: REASON });
 
     expect(await listNotifications(conversation.owner)).toMatchObject([{ body: REASON }]);
+  });
+
+  it('keeps a warning, without push or e-mail, for a user who turned decisions off', async () => {
+    await updateRow('users', conversation.ownerId, { disabledNotificationKinds: ['decision'] });
+
+    await approveItem('reports', await createConversationReport('cohost'), { reason: REASON });
+
+    expect(
+      await queryAsUser(
+        conversation.owner,
+        'SELECT body, pushed_at, email_due_at FROM notifications',
+      ),
+    ).toEqual([{ body: REASON, pushedAt: expect.any(Date), emailDueAt: null }]);
   });
 
   it('cannot suspend the co-host who made it', async () => {
