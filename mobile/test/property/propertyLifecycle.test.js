@@ -92,6 +92,17 @@ describe('publishing', () => {
     expect(getButton('Publish')).toBeDisabled();
   });
 
+  it('warns that co-hosts who pitched will see a reopened search', async () => {
+    const availableActions = [buildAction('reopen', 'seeking')];
+
+    await openProperty(
+      buildProperty({ status: 'matched', pitchCount: 1, availableActions }),
+      '/publish',
+    );
+
+    expect(getButton('Choose who can’t see it')).toBeOnTheScreen();
+  });
+
   it('needs a connection to reopen a search', async () => {
     const availableActions = [buildAction('reopen', 'seeking')];
     await openProperty(buildProperty({ status: 'closed', availableActions }));

@@ -104,14 +104,16 @@ describe('privacy wording', () => {
     expect(bulletPoints).toEqual([expect.stringMatching(expectedPattern)]);
   });
 
-  it('does not promise that hiding a fresh copy ends contact about the original', () => {
+  it('says that hiding a fresh copy ends contact about the original', () => {
     const { bulletPoints } = buildPrivacyConfirmation({
       savedSettings: DEFAULT_PRIVACY,
       settings: { ...DEFAULT_PRIVACY, hiddenCohosts: [{ id: 'a', businessName: 'Summit View' }] },
       isFreshCopy: true,
     });
 
-    expect(bulletPoints.slice(2)).toEqual(['Summit View won’t see the copy.']);
+    expect(bulletPoints.slice(2)).toEqual([
+      expect.stringMatching(/Summit View.*This search has ended/),
+    ]);
   });
 
   it('names the first three hidden co-hosts', () => {

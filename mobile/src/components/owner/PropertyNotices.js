@@ -1,6 +1,8 @@
 import { RouteName } from '../../constants/routeNames';
+import { PropertyAction } from '../../generated/api-enums';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatCount } from '../../utils/formatText';
+import { findPublishAction } from '../../utils/property/publication';
 import { isEditorItem } from '../../utils/property/queuedProperty';
 import { Notice } from '../ui';
 
@@ -53,6 +55,25 @@ export function BriefWarningNotice({ property }) {
         title="Your brief could identify you"
         message={property.briefWarning.reason}
         action={{ label: 'Edit the brief', onPress: openEditor }}
+      />
+    )
+  );
+}
+
+/** The co-host hired in the earlier search is now the owner's manager. */
+export function ReopenWarningNotice({ property }) {
+  const navigation = useAppNavigation();
+  const openPrivacy = () =>
+    navigation.navigate(RouteName.PROPERTY_PRIVACY, { propertyId: property.id });
+  return (
+    findPublishAction(property).action === PropertyAction.REOPEN &&
+    property.pitchCount > 0 && (
+      <Notice
+        tone="warning"
+        icon="eye"
+        title="Earlier co-hosts will recognize this search"
+        message="Unless you hide it from them, anyone who pitched can see that you’re looking again, including a co-host you hired."
+        action={{ label: 'Choose who can’t see it', onPress: openPrivacy }}
       />
     )
   );

@@ -1,7 +1,11 @@
 import { hasUsableData, QueryContent, Screen, ScrollBody } from '../../components/layout';
 import { CardPreview } from '../../components/owner/CardPreview';
 import { PrivacySummary } from '../../components/owner/PrivacySummary';
-import { BriefWarningNotice, UnsentChangesNotice } from '../../components/owner/PropertyNotices';
+import {
+  BriefWarningNotice,
+  ReopenWarningNotice,
+  UnsentChangesNotice,
+} from '../../components/owner/PropertyNotices';
 import { Button, Caption, CardListSkeleton, Notice } from '../../components/ui';
 import { PROPERTY_ACTION_LABELS } from '../../constants/propertyLabels';
 import { RouteName } from '../../constants/routeNames';
@@ -47,6 +51,7 @@ export function PublishPropertyScreen({ navigation, route }) {
           waitingMessage="You can publish once everything is sent, so co-hosts never see an old version."
         />
         <BriefWarningNotice property={property} />
+        <ReopenWarningNotice property={property} />
         {isSynchronized && Boolean(refusalReason) && (
           <Notice
             tone="warning"

@@ -1,6 +1,8 @@
 import { LocationPrecision } from '../../generated/api-enums';
 import { formatList } from '../formatText';
 
+const HIDING_EFFECT = 'If you’ve been in touch, they see only “This search has ended”.';
+
 function formatNamesMissingFrom(cohosts, otherCohosts) {
   const otherIds = otherCohosts.map((cohost) => cohost.id);
   const missingCohosts = cohosts.filter((cohost) => !otherIds.includes(cohost.id));
@@ -17,12 +19,14 @@ export function buildPrivacyConfirmation({ savedSettings, settings, isFreshCopy 
     settings.locationPrecision === LocationPrecision.TOWN;
 
   const bulletPoints = [
-    isFreshCopy && 'This search closes, along with its open pitches.',
+    isFreshCopy && 'This search closes. Its open pitches, reveal and contact sharing end.',
     isFreshCopy && 'You get a private copy as a draft, to publish when you’re ready.',
-    addedNames && isFreshCopy && `${addedNames} won’t see the copy.`,
+    addedNames &&
+      isFreshCopy &&
+      `${addedNames} won’t see this search or the copy. ${HIDING_EFFECT}`,
     addedNames &&
       !isFreshCopy &&
-      `Any pitch, reveal or contact sharing with ${addedNames} ends. If you’ve been in touch, they see only “This search has ended”.`,
+      `Any pitch, reveal or contact sharing with ${addedNames} ends. ${HIDING_EFFECT}`,
     removedNames && `${removedNames} will be able to see this search.`,
     isTurnedOff('isHiddenFromNewCohosts') &&
       'Co-hosts who joined after you hid this search will be able to see it.',
