@@ -7,7 +7,8 @@ LANGUAGE sql IMMUTABLE AS $$
   SELECT to_jsonb(ARRAY(
     SELECT jsonb_build_object(
       'relation', reference ->> 'relation',
-      'contactShared', coalesce(reference ->> 'contact', '') <> ''
+      'contactShared',
+      coalesce((reference ->> 'contactShared')::boolean, reference ->> 'contact' <> '', false)
     )
     FROM jsonb_array_elements(client_references) AS reference
   ))

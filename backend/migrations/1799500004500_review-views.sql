@@ -10,7 +10,9 @@ WHERE review.status = 'approved' AND cohost.status = 'approved'
 ORDER BY month DESC, review.id DESC;
 
 CREATE VIEW own_reviews WITH (security_barrier) AS
-SELECT id, cohost_id, author_name, rating, text, relationship, status, reject_reason
+SELECT
+  id, cohost_id, author_id, conversation_id, author_name, rating, text, relationship, status,
+  reject_reason
 FROM reviews
 WHERE author_id = (SELECT current_user_id());
 

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { ProfileStatus } from '../common/enums';
 import { RecordNotFoundException } from '../common/errors/api-exceptions';
 import { buildPage } from '../common/pagination';
 import { PhotoUrlsService } from '../photos/photo-urls.service';
@@ -44,6 +45,7 @@ export class CohostsService {
     ]);
     return {
       ...this.cohostSummaryMapper.toSummary(row),
+      status: ProfileStatus.APPROVED,
       about: row.about,
       portfolio: toPortfolio(row.portfolio, (id) => this.photoUrlsService.createPublicPhoto(id)),
       references: row.clientReferences,

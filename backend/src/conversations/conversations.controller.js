@@ -4,6 +4,7 @@ import { CurrentUser, TypedBody, TypedQuery, UuidParam } from '../common/http/pa
 import { PageQueryDto } from '../common/pagination';
 import { ConversationsService } from './conversations.service';
 import {
+  ConversationDetailDto,
   ConversationDto,
   ConversationPageDto,
   CreateConversationDto,
@@ -37,10 +38,10 @@ export class ConversationsController {
   }
 
   @Get(':id')
-  @ApiOkResponse({ type: ConversationDto })
+  @ApiOkResponse({ type: ConversationDetailDto })
   @Bind(CurrentUser(), UuidParam('id'))
   getConversation(user, conversationId) {
-    return this.conversationsService.getConversation(user, conversationId);
+    return this.conversationsService.getConversationWithContact(user, conversationId);
   }
 
   @Get(':id/messages')

@@ -55,6 +55,13 @@ export class ConversationsService {
     };
   }
 
+  async getConversationWithContact(user, conversationId) {
+    const conversation = await this.getConversation(user, conversationId);
+    const isShared = conversation.ownerSharesContact && conversation.cohostSharesContact;
+    const contact = isShared ? (await this.getDisclosures(conversationId)).contact : null;
+    return { ...conversation, contact };
+  }
+
   async setContactSharing(user, conversationId, { isShared }) {
     await this.conversationsRepository.setContactSharing(conversationId, isShared);
     return this.getConversation(user, conversationId);

@@ -7,7 +7,8 @@ import { ProfileBannerState } from './dto/own-profile.dto';
 
 /** The columns that OwnProfileMapper reads, from `cohost_profiles AS profile`. */
 export const OWN_PROFILE_COLUMNS = `
-  profile.id, profile.status, profile.reject_reason, profile.version, profile.submitted_at,
+  profile.id, profile.user_id, profile.status, profile.reject_reason, profile.version,
+  profile.submitted_at,
   profile.business_name, profile.about, profile.logo_photo_id, profile.experience_years,
   profile.town_ids, profile.services, profile.fee_model, profile.fee_value,
   profile.capacity_current, profile.capacity_max, profile.specialties, profile.portfolio,
@@ -41,6 +42,7 @@ export class OwnProfileMapper {
     const createPhoto = (photoId) => this.photoUrlsService.createSignedPhoto(photoId, viewerId);
     return {
       ...this.cohostSummaryMapper.toSummary(row),
+      userId: row.userId,
       status: row.status,
       bannerState: getBannerState(row),
       rejectReason: row.rejectReason,

@@ -1,6 +1,6 @@
 import { Bind, Controller, Dependencies, Post } from '@nestjs/common';
 import { ApiCreatedResponse } from '@nestjs/swagger';
-import { TypedBody } from '../common/http/parameter-decorators';
+import { CurrentUser, TypedBody } from '../common/http/parameter-decorators';
 import { CreateQuoteRequestDto } from './dto/create-quote-request.dto';
 import { QuoteRequestDto } from './dto/quote-request.dto';
 import { QuoteRequestsService } from './quote-requests.service';
@@ -14,8 +14,8 @@ export class QuoteRequestsController {
 
   @Post()
   @ApiCreatedResponse({ type: QuoteRequestDto })
-  @Bind(TypedBody(CreateQuoteRequestDto))
-  createQuoteRequest(createQuoteRequestDto) {
-    return this.quoteRequestsService.createQuoteRequest(createQuoteRequestDto);
+  @Bind(CurrentUser(), TypedBody(CreateQuoteRequestDto))
+  createQuoteRequest(user, createQuoteRequestDto) {
+    return this.quoteRequestsService.createQuoteRequest(user, createQuoteRequestDto);
   }
 }

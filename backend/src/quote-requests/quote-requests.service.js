@@ -9,7 +9,9 @@ export class QuoteRequestsService {
   }
 
   /** The note is a chat message to one co-host, so contact details in it are not refused. */
-  createQuoteRequest(createQuoteRequestDto) {
-    return this.quoteRequestsRepository.createQuoteRequest(createQuoteRequestDto);
+  async createQuoteRequest(user, createQuoteRequestDto) {
+    const quoteRequest =
+      await this.quoteRequestsRepository.createQuoteRequest(createQuoteRequestDto);
+    return { ...quoteRequest, ownerId: user.id };
   }
 }

@@ -24,7 +24,8 @@ export class ReviewsRepository {
          (SELECT json_build_object(
             'id', id, 'cohostId', cohost_id, 'authorName', review.author_name, 'rating', rating,
             'text', text, 'relationship', relationship, 'status', status,
-            'rejectReason', reject_reason
+            'rejectReason', reject_reason, 'authorId', author_id,
+            'conversationId', review.conversation_id
           ) FROM own_reviews AS review WHERE cohost_id = $1) AS own_review
        FROM get_review_eligibility($1)`,
       [cohostId],

@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { createApprovedCohost, createSeekingProperty, createStaff, createUser } from '../factories';
 import { createClaim } from '../staff/moderation-factories';
 import { approveItem } from '../staff/staff-requests';
-import { createApiClient } from '../support/api-client';
+import { createApiClient, getBody } from '../support/api-client';
 import { insertRow, queryAsAdmin } from '../support/database';
 import { connectSocket, waitForEvent } from '../support/socket-client';
 import { testContext } from '../support/test-server';
@@ -16,8 +16,6 @@ import { signInByEmail } from './sign-in-requests';
 
 const deleteAccount = (account) =>
   createApiClient(account).delete('/me').set('Idempotency-Key', 'deletion').expect(204);
-
-const getBody = async (account, path) => (await createApiClient(account).get(path)).body;
 
 describe.each([
   { role: 'owner', otherRole: 'cohost', createMarkedConversation: createMarkedOwnerConversation },

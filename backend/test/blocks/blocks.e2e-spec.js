@@ -4,7 +4,6 @@ import {
   blockOwner,
   connectDevice,
   createPrivateConversation,
-  getBody,
   getConversation,
   revealProperty,
   sendMessage,
@@ -17,7 +16,7 @@ import {
   createPendingCohost,
   createSeekingProperty,
 } from '../factories';
-import { createApiClient } from '../support/api-client';
+import { createApiClient, getBody } from '../support/api-client';
 import { connectSocket } from '../support/socket-client';
 
 const postBlock = (account, body) => createApiClient(account).post('/blocks').send(body);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createConversation, createSeekingProperty } from '../factories';
-import { createApiClient } from '../support/api-client';
+import { createApiClient, getBody } from '../support/api-client';
 import { queryAsAdmin } from '../support/database';
 import { connectSocket, waitForEvent } from '../support/socket-client';
 
@@ -9,11 +9,6 @@ const MARKER_EVENT = 'test:marker';
 export async function createPrivateConversation(overrides) {
   const property = await createSeekingProperty({ isPrivate: true });
   return createConversation({ property, ...overrides });
-}
-
-export async function getBody(account, path) {
-  const response = await createApiClient(account).get(path).expect(200);
-  return response.body;
 }
 
 export const getInbox = (account) => getBody(account, '/conversations');

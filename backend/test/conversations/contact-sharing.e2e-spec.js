@@ -46,11 +46,22 @@ describe('PUT /conversations/:id/contact-sharing', () => {
     expect((await getDisclosures(conversation.cohost, conversation)).contact).toBeNull();
   });
 
-  it('keeps shared contacts out of the responses that the app stores', async () => {
+  it('adds the shared contact to the conversation', async () => {
+    const conversation = await createPrivateConversation(BOTH_SHARE);
+
+    const { contact } = await getConversation(conversation.cohost, conversation);
+
+    expect(contact).toEqual({ email: conversation.owner.email, phone: null });
+  });
+
+  it('keeps shared contacts out of the inbox and of a replayable response', async () => {
     const conversation = await createPrivateConversation(BOTH_SHARE);
     const { owner, cohost } = conversation;
 
-    const responses = [await getInbox(cohost), await getConversation(cohost, conversation)];
+    const responses = [
+      await getInbox(cohost),
+      (await setContactSharing(cohost, conversation, true)).body,
+    ];
 
     expect(JSON.stringify(responses)).not.toContain(owner.email);
   });

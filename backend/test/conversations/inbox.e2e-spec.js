@@ -4,7 +4,8 @@ import {
   createMessage,
   createSeekingProperty,
 } from '../factories';
-import { createPrivateConversation, getBody, getInbox } from './chat-client';
+import { getBody } from '../support/api-client';
+import { createPrivateConversation, getInbox } from './chat-client';
 
 describe('GET /conversations', () => {
   it('shows the owner the business name, the title and the last message', async () => {

@@ -1,6 +1,6 @@
 import { createConversation, createEmptyConversation, createMessage } from '../factories';
-import { createApiClient } from '../support/api-client';
-import { deleteProperty, getBody, listMessages } from './chat-client';
+import { createApiClient, getBody } from '../support/api-client';
+import { deleteProperty, listMessages } from './chat-client';
 
 const listSequences = (page) => page.items.map(({ sequence }) => sequence);
 

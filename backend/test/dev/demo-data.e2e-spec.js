@@ -4,7 +4,7 @@ import { loadDemoData } from '../../dev/demo/load-demo-data';
 import { DEVELOPMENT_SERVICES } from '../../dev/development-services';
 import { PUSH_SERVICE } from '../../src/external-services.module';
 import { PushDispatchService } from '../../src/notifications/push-dispatch.service';
-import { createApiClient } from '../support/api-client';
+import { createApiClient, getBody } from '../support/api-client';
 import { connectSocket, waitForEvent } from '../support/socket-client';
 import { startTestServer, testContext } from '../support/test-server';
 
@@ -21,10 +21,7 @@ const postTestLogin = (identityToken) =>
 
 const signIn = async (login) => (await postTestLogin(login)).body;
 
-async function getBody(login, path) {
-  const account = login && (await signIn(login));
-  return (await createApiClient(account, server).get(path).expect(200)).body;
-}
+const getDemoBody = async (login, path) => getBody(login && (await signIn(login)), path, server);
 
 beforeAll(async () => {
   await createDatabaseIfMissing(DATABASE_NAME, process.env.TEST_TEMPLATE_DATABASE);
@@ -47,11 +44,11 @@ describe('the demo data', () => {
   it('is loaded once', async () => {
     await loadDemoData(server.app);
 
-    expect((await getBody(null, '/cohosts?limit=100')).items).toHaveLength(20);
+    expect((await getDemoBody(null, '/cohosts?limit=100')).items).toHaveLength(20);
   });
 
   it('has a logo file for every listed co-host', async () => {
-    const { items } = await getBody(null, '/cohosts?limit=100');
+    const { items } = await getDemoBody(null, '/cohosts?limit=100');
 
     const responses = await Promise.all(
       items.map(({ logoUrl }) => createApiClient(null, server).get(logoUrl)),
@@ -61,16 +58,16 @@ describe('the demo data', () => {
   });
 
   it('gives Lake Harmony sample statistics and a fee range', async () => {
-    expect(await getBody(null, '/towns/lake-harmony')).toMatchObject({
+    expect(await getDemoBody(null, '/towns/lake-harmony')).toMatchObject({
       statsSource: 'Sample figures',
       typicalFee: { lowerQuartile: 16, upperQuartile: 22 },
     });
   });
 
   it('gives the owner a pitch in each fee model', async () => {
-    const [property] = (await getBody('owner', '/properties')).items;
+    const [property] = (await getDemoBody('owner', '/properties')).items;
 
-    const { items } = await getBody('owner', `/properties/${property.id}/pitches`);
+    const { items } = await getDemoBody('owner', `/properties/${property.id}/pitches`);
 
     expect(items.map(({ feeModel }) => feeModel).sort()).toEqual(['flat', 'hourly', 'percent']);
   });
@@ -86,12 +83,12 @@ describe('the demo data', () => {
     ['staff', '/staff/reviews'],
     ['staff', '/staff/reports'],
   ])('gives %s several items at %s', async (login, path) => {
-    expect((await getBody(login, path)).items.length).toBeGreaterThan(1);
+    expect((await getDemoBody(login, path)).items.length).toBeGreaterThan(1);
   });
 
   it('keeps staff from adding one of its unclaimed addresses again', async () => {
     const [{ title, addressLine }] = (
-      await getBody('owner', '/unclaimed-properties?address=Cedar+Cove')
+      await getDemoBody('owner', '/unclaimed-properties?address=Cedar+Cove')
     ).items;
 
     const response = await createApiClient(await signIn('staff'), server)
@@ -102,7 +99,7 @@ describe('the demo data', () => {
   });
 
   it('gives the pending co-host a submitted profile', async () => {
-    expect((await getBody('pending-cohost', '/me/cohost-profile')).status).toBe('pending');
+    expect((await getDemoBody('pending-cohost', '/me/cohost-profile')).status).toBe('pending');
   });
 });
 

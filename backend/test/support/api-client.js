@@ -24,3 +24,8 @@ export function createApiClient(account, server = testContext.server) {
       .expect(assertValidResponse);
   return Object.fromEntries(METHODS.map((method) => [method, (path) => sendRequest(method, path)]));
 }
+
+export async function getBody(account, path, server) {
+  const response = await createApiClient(account, server).get(path).expect(200);
+  return response.body;
+}

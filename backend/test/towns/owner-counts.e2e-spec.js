@@ -7,13 +7,8 @@ import {
   createSeekingProperty,
   createStaff,
 } from '../factories';
-import { createApiClient } from '../support/api-client';
+import { getBody } from '../support/api-client';
 import { insertRow, queryAsUser } from '../support/database';
-
-async function getBody(viewer, path) {
-  const response = await createApiClient(viewer).get(path).expect(200);
-  return response.body;
-}
 
 /** Returns the counts for Milford, Pike County and the region, on which every route must agree. */
 async function getOwnerCounts(viewer) {

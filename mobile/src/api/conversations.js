@@ -15,9 +15,15 @@ export const listConversations = (params) => apiClient.get('/conversations', { p
  */
 export const createConversation = (body) => apiClient.post('/conversations', body);
 
-/** @returns {Promise<ConversationDto>} */
-export const getConversation = (conversationId) =>
-  apiClient.get(`/conversations/${conversationId}`);
+/**
+ * Omits the shared contact, because the result is stored on the device. See getDisclosures.
+ *
+ * @returns {Promise<ConversationDto>}
+ */
+export async function getConversation(conversationId) {
+  const { contact, ...conversation } = await apiClient.get(`/conversations/${conversationId}`);
+  return conversation;
+}
 
 /** @returns {Promise<MessagePageDto>} Newest first. */
 export const listMessages = (conversationId, params) =>

@@ -58,6 +58,8 @@ export const DECISION_ACTION_BADGES = {
   [DecisionAction.REMOVED]: { label: 'Review removed', tone: 'danger' },
   [DecisionAction.SEARCH_PAUSED]: { label: 'Search paused', tone: 'warning' },
   [DecisionAction.WARNED]: { label: 'Warned', tone: 'warning' },
+  [DecisionAction.PROPERTY_EDITED]: { label: 'Property edited', tone: 'warning' },
+  [DecisionAction.PROPERTY_DELETED]: { label: 'Property deleted', tone: 'danger' },
 };
 
 export const SENDER_ROLE_LABELS = { [Role.OWNER]: 'Owner', [Role.COHOST]: 'Co-host' };

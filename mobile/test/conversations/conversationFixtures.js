@@ -51,7 +51,7 @@ export const storeMessages = (messageCount) =>
 
 /** Serves one conversation and the socket server's messages. Returns a function that changes it. */
 export function serveConversation(overrides) {
-  let conversation = buildFixture('ConversationDto', { ...buildSummary(), ...overrides });
+  let conversation = buildFixture('ConversationDetailDto', { ...buildSummary(), ...overrides });
   socketServer.senderRole = conversation.role;
   api.respond('GET /conversations/{id}', () => conversation);
   api.respond(MESSAGES_ROUTE, ({ params: { maxSequence, limit } }) =>

@@ -45,6 +45,7 @@ function openFullyDisclosedConversation() {
     isRevealed: true,
     ownerSharesContact: true,
     cohostSharesContact: true,
+    contact: CONTACT,
   });
 }
 

@@ -1,4 +1,5 @@
-import { BooleanField, ObjectField, StringField } from '../../common/fields';
+import { ProfileStatus } from '../../common/enums';
+import { BooleanField, EnumField, ObjectField, StringField } from '../../common/fields';
 import { RatingCountDto, ReviewEligibilityDto, ReviewPageDto } from '../../reviews/dto/review.dto';
 import { CohostSummaryDto } from './cohost-summary.dto';
 import { PortfolioItemDto } from './portfolio-item.dto';
@@ -13,6 +14,9 @@ export class PublicReferenceDto {
 
 /** The public profile of an approved co-host. */
 export class CohostDto extends CohostSummaryDto {
+  @EnumField(ProfileStatus)
+  status;
+
   @StringField({ isNullable: true })
   about;
 

@@ -1,3 +1,4 @@
 export * from './contact-fields';
+export * from './optional-text-field';
 export * from './query-fields';
 export * from './value-fields';

@@ -11,6 +11,7 @@ import {
 } from '../../common/fields';
 import { PageType } from '../../common/pagination';
 import { ReviewEligibilityDto } from '../../reviews/dto/review.dto';
+import { SharedContactDto } from './disclosures.dto';
 import { MessagePreviewDto } from './message.dto';
 
 export class CreateConversationDto {
@@ -116,4 +117,13 @@ export class ConversationDto extends ConversationSummaryDto {
 
   @ObjectField(ReviewEligibilityDto, { isNullable: true, description: 'Null for the co-host.' })
   reviewEligibility;
+}
+
+/** Only a read returns this, because the response of a write is stored for replay. */
+export class ConversationDetailDto extends ConversationDto {
+  @ObjectField(SharedContactDto, {
+    isNullable: true,
+    description: 'Set while both parties share. A client must not write it to device storage.',
+  })
+  contact;
 }

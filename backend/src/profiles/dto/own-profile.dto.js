@@ -37,6 +37,9 @@ export class OwnProfileDto {
   @UuidField()
   id;
 
+  @UuidField()
+  userId;
+
   @EnumField(ProfileStatus)
   status;
 

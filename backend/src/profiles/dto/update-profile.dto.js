@@ -2,14 +2,15 @@ import { PublicRatingDto } from '../../cohosts/dto/cohost-summary.dto';
 import { FeeModel, Service } from '../../common/enums';
 import { FEE_VALUE_RANGE } from '../../common/fee-rules';
 import {
+  BooleanField,
   DateField,
   EnumField,
   IntegerField,
   NumberField,
   ObjectField,
+  OptionalTextField,
   StringField,
 } from '../../common/fields';
-import { OptionalTextField } from '../../common/fields/optional-text-field';
 import { MAX_PORTFOLIO_ITEM_COUNT } from '../../common/limits';
 import { PhotoIdField } from './profile-photo.dto';
 
@@ -36,6 +37,9 @@ export class ClientReferenceDto {
 
   @OptionalTextField({ maxLength: 254, description: 'Visible only to the co-host and staff.' })
   contact = null;
+
+  @BooleanField({ isOptional: true, description: 'Public. Defaults to whether `contact` is set.' })
+  contactShared;
 }
 
 export class UpdateInsuranceDto {

@@ -5,6 +5,9 @@ export class QuoteRequestDto {
   id;
 
   @UuidField()
+  ownerId;
+
+  @UuidField()
   cohostId;
 
   @UuidField()

@@ -37,6 +37,12 @@ export class OwnReviewDto extends ReviewContentDto {
   @UuidField()
   cohostId;
 
+  @UuidField()
+  authorId;
+
+  @UuidField()
+  conversationId;
+
   @EnumField(ModerationStatus)
   status;
 

@@ -1,7 +1,12 @@
 import { IntersectionType } from '@nestjs/swagger';
 import { defineEnum } from '../../common/define-enum';
-import { BooleanField, EnumField, IntegerField, StringField } from '../../common/fields';
-import { OptionalTextField } from '../../common/fields/optional-text-field';
+import {
+  BooleanField,
+  EnumField,
+  IntegerField,
+  OptionalTextField,
+  StringField,
+} from '../../common/fields';
 
 const MAX_REASON_LENGTH = 500;
 
