@@ -49,3 +49,10 @@ LANGUAGE sql AS $$
     'This is no longer available.'
   )
 $$;
+
+-- Internal, for deferred triggers only. Serializes commits, so that a derived value includes every
+-- concurrent change. One lock, taken after all row locks of the request, cannot deadlock.
+CREATE FUNCTION acquire_commit_lock() RETURNS void
+LANGUAGE sql AS $$
+  SELECT pg_advisory_xact_lock(hashtext('commit_lock'))
+$$;

@@ -1,3 +1,10 @@
+-- Ignores letter case, and apostrophes, since keyboards differ on them.
+CREATE FUNCTION normalize_search_text(search_text text) RETURNS text
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT lower(translate(search_text, '''’', ''))
+$$;
+GRANT EXECUTE ON FUNCTION normalize_search_text TO pinekey_app;
+
 -- A deleted account keeps its id, so that other users' conversations stay readable.
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -9,6 +16,9 @@ CREATE TABLE users (
   disabled_notification_kinds text[] NOT NULL DEFAULT '{}',
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   deleted_at timestamptz(3),
+  staff_search_text text GENERATED ALWAYS AS (
+    normalize_search_text(coalesce(display_name, '') || ' ' || email)
+  ) STORED,
   CHECK ((email IS NULL) = (deleted_at IS NOT NULL))
 );
 

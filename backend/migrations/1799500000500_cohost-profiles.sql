@@ -1,5 +1,27 @@
-CREATE DOMAIN service_list AS text[]
-  CHECK (VALUE <@ ARRAY['cleaning', 'guest_comms', 'listing', 'pricing', 'maintenance', 'restock']);
+-- A new service goes at the end, because its index is its bit in a stored service mask.
+CREATE FUNCTION list_services() RETURNS text[]
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT ARRAY['cleaning', 'guest_comms', 'listing', 'pricing', 'maintenance', 'restock']
+$$;
+
+CREATE DOMAIN service_list AS text[] CHECK (VALUE <@ list_services());
+
+-- One bit for each service, so that the intersection of two lists is a bitwise AND.
+-- The schema is explicit, because pg_restore computes generated columns with no search_path.
+CREATE FUNCTION build_service_mask(services text[]) RETURNS integer
+LANGUAGE plpgsql IMMUTABLE STRICT AS $$
+DECLARE
+  service text;
+  mask integer := 0;
+BEGIN
+  FOREACH service IN ARRAY services LOOP
+    mask := mask | (1 << array_position(public.list_services(), service));
+  END LOOP;
+  RETURN mask;
+END
+$$;
+GRANT EXECUTE ON FUNCTION list_services, build_service_mask TO pinekey_app;
+
 CREATE DOMAIN fee_model AS text CHECK (VALUE IN ('percent', 'flat', 'hourly'));
 
 CREATE TABLE cohost_profiles (
@@ -54,6 +76,9 @@ CREATE TABLE cohost_profiles (
 
   -- Search keys.
   search_name text GENERATED ALWAYS AS (normalize_business_name(live_business_name)) STORED,
+  staff_search_text text GENERATED ALWAYS AS (
+    normalize_search_text(coalesce(business_name, '') || ' ' || coalesce(live_business_name, ''))
+  ) STORED,
   has_capacity boolean GENERATED ALWAYS AS (capacity_current < capacity_max) STORED,
   weighted_rating numeric
     GENERATED ALWAYS AS (calculate_weighted_rating(rating_avg, rating_count)) STORED,
@@ -62,6 +87,15 @@ CREATE TABLE cohost_profiles (
   CHECK (status <> 'approved' OR listed_at IS NOT NULL)
 );
 CREATE INDEX ON cohost_profiles (submitted_at, id) WHERE submitted_at IS NOT NULL;
+CREATE INDEX profiles_for_staff_search ON cohost_profiles (created_at, id)
+  INCLUDE (user_id, deleted_at, status, staff_search_text);
+-- Holds every column that search filters and sorts on, so only the rows of one page are fetched.
+CREATE INDEX directory_search_columns ON cohost_profiles (has_capacity DESC, weighted_rating DESC)
+  INCLUDE (
+    id, verified, is_insurance_verified, insurance_photo_id, insurance_expires_on, fee_model,
+    fee_value, search_name, services, counties, town_ids
+  )
+  WHERE status = 'approved';
 
 CREATE FUNCTION derive_cohost_counties() RETURNS trigger
 LANGUAGE plpgsql AS $$

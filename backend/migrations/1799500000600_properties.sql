@@ -16,6 +16,7 @@ CREATE TABLE properties (
   listing_url text,
   brief text NOT NULL DEFAULT '',
   services_needed service_list NOT NULL DEFAULT '{}',
+  service_mask integer GENERATED ALWAYS AS (build_service_mask(services_needed)) STORED,
   revenue_12m numeric(10, 2) CHECK (revenue_12m >= 0),
   occupancy_pct numeric(5, 2) CHECK (occupancy_pct BETWEEN 0 AND 100),
   status text NOT NULL DEFAULT 'draft'
@@ -36,7 +37,10 @@ CREATE TABLE properties (
   CHECK (status <> 'seeking' OR (published_at IS NOT NULL AND owner_id IS NOT NULL))
 );
 CREATE INDEX ON properties (owner_id, created_at, id);
-CREATE INDEX ON properties (published_at, id) WHERE status = 'seeking';
+-- The included columns let Browse filter, and the Leads Desk score, without reading the table.
+CREATE INDEX seeking_properties_by_published_at ON properties (published_at, id)
+  INCLUDE (owner_id, service_mask, status, location_precision, county, town_id)
+  WHERE status = 'seeking' AND deleted_at IS NULL;
 CREATE INDEX ON properties (revealed_to_cohost_id) WHERE revealed_to_cohost_id IS NOT NULL;
 CREATE INDEX ON properties (hidden_from_cohosts_listed_after)
   WHERE hidden_from_cohosts_listed_after IS NOT NULL;

@@ -21,6 +21,7 @@ CREATE TABLE pitches (
 CREATE UNIQUE INDEX one_open_pitch ON pitches (property_id, cohost_id) WHERE is_open;
 CREATE INDEX ON pitches (property_id, created_at, id);
 CREATE INDEX ON pitches (cohost_id, property_id);
+CREATE INDEX ON pitches (cohost_id) WHERE status = 'accepted';
 
 CREATE TABLE quote_requests (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

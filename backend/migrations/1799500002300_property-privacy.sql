@@ -9,7 +9,10 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   previous properties := lock_property_as_owner(target_property_id);
 BEGIN
-  IF EXISTS (SELECT unnest(hidden_cohost_ids) EXCEPT SELECT id FROM cohost_profiles) THEN
+  IF EXISTS (
+    SELECT unnest(hidden_cohost_ids)
+    EXCEPT SELECT id FROM cohost_profiles WHERE id = ANY (hidden_cohost_ids)
+  ) THEN
     PERFORM raise_api_error(
       422, 'INVALID_INPUT', 'hiddenCohostIds contains an id that is not a cohostId',
       'We couldn’t find one of the co-hosts that you chose. Please choose them again.'

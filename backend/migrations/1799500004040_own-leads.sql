@@ -26,6 +26,7 @@ FROM (
   SELECT card.property_id, card.conversation_id, 'new', NULL, card.*
   FROM scored_cards AS card
   WHERE card.refusal_code IS NULL
+    AND card.is_seeking -- implied by refusal_code, which cannot use the partial index
     AND card.property_id NOT IN (
       SELECT property_id FROM leads WHERE cohost_id = (SELECT current_cohost_id())
     )

@@ -1,7 +1,8 @@
 -- Internal: 'Dana W.', or an anonymous signature for an owner who has any private property.
 CREATE FUNCTION build_review_signature(author_id uuid) RETURNS text
-LANGUAGE sql STABLE AS $$
-  SELECT CASE
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN CASE
     WHEN EXISTS (SELECT FROM properties WHERE owner_id = author_id AND is_private)
       OR display_name IS NULL
       -- The signature is public, so it cannot be an e-mail address or a phone number.
@@ -13,7 +14,8 @@ LANGUAGE sql STABLE AS $$
     )
   END
   FROM users, regexp_replace(display_name, ',?\s+(jr|sr|ii|iii|iv)\.?$', '', 'i') AS name_without_suffix
-  WHERE id = author_id
+  WHERE id = author_id;
+END
 $$;
 
 -- Whether the current user, or a visitor, may review a co-host. error_code is NULL when they may.

@@ -37,12 +37,13 @@ SELECT
   CASE WHEN message.sender_role = participant.role THEN message.client_id END AS client_id,
   participant.role AS viewer_role,
   pitch,
-  quote_request.id AS quote_request_id,
-  quote_request.note AS quote_request_note
+  message.quote_request_id,
+  CASE WHEN message.kind = 'quote_request' THEN
+    (SELECT note FROM quote_requests WHERE id = message.quote_request_id)
+  END AS quote_request_note
 FROM messages AS message
 JOIN conversation_participants AS participant ON participant.id = message.conversation_id
-LEFT JOIN pitches AS pitch ON pitch.id = message.pitch_id
-LEFT JOIN quote_requests AS quote_request ON quote_request.id = message.quote_request_id;
+LEFT JOIN pitches AS pitch ON pitch.id = message.pitch_id;
 
 CREATE VIEW conversation_messages WITH (security_barrier) AS
 SELECT

@@ -30,44 +30,35 @@ LEFT JOIN quote_requests AS quote_request ON quote_request.id = message.quote_re
 WHERE report.target_type = 'conversation' AND report.status = 'pending'
   AND (SELECT is_current_user_staff());
 
-GRANT SELECT ON staff_reviews, staff_reports, reported_messages TO pinekey_app;
-
--- A StaffAccountDto. It runs with the caller's rights, so the policy on users applies.
-CREATE FUNCTION get_account_summary(user_id uuid) RETURNS json
-LANGUAGE sql STABLE AS $$
-  SELECT json_build_object(
+-- summary is a StaffAccountDto.
+CREATE VIEW staff_accounts WITH (security_barrier) AS
+SELECT
+  id,
+  json_build_object(
     'id', id, 'name', coalesce(display_name, email, 'Deleted account'), 'email', email, 'phone', phone
-  )
-  FROM users WHERE id = user_id
-$$;
+  ) AS summary
+FROM users
+WHERE (SELECT is_current_user_staff());
 
--- False for a staff member who is a party to the subject, and for anyone who is not staff.
-CREATE FUNCTION can_decide_subject(subject_type text, subject_id uuid) RETURNS boolean
-LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
-BEGIN
-  IF NOT is_current_user_staff() THEN
-    RETURN false;
-  END IF;
-  -- Separate statements keep cached plans; one CASE expression would be replanned on each call.
-  CASE subject_type
-    WHEN 'profile' THEN RETURN subject_id IS DISTINCT FROM current_cohost_id();
-    WHEN 'claim' THEN RETURN NOT EXISTS (
-      SELECT FROM claims AS claim JOIN claims AS own_claim USING (property_id)
-      WHERE claim.id = subject_id
-        AND own_claim.claimant_id = current_user_id() AND own_claim.status = 'pending'
-    );
-    WHEN 'review' THEN RETURN NOT EXISTS (
-      SELECT FROM reviews
-      WHERE id = subject_id AND (author_id = current_user_id() OR cohost_id = current_cohost_id())
-    );
-    WHEN 'report' THEN RETURN NOT EXISTS (
-      SELECT FROM reports JOIN report_targets ON report_id = id
-      WHERE id = subject_id
-        AND (current_user_id() IN (reporter_id, reported_user_id) OR cohost_id = current_cohost_id())
-    );
-  END CASE;
-END
-$$;
+-- The subjects that the current staff member is a party to, and therefore cannot decide.
+CREATE VIEW staff_conflicts WITH (security_barrier) AS
+SELECT subject_type, subject_id
+FROM (
+  SELECT 'profile' AS subject_type, id AS subject_id FROM cohost_profiles
+  WHERE user_id = (SELECT current_user_id())
+  UNION ALL
+  SELECT 'claim', claim.id FROM claims AS claim JOIN claims AS own_claim USING (property_id)
+  WHERE own_claim.claimant_id = (SELECT current_user_id()) AND own_claim.status = 'pending'
+  UNION ALL
+  SELECT 'review', id FROM reviews
+  WHERE author_id = (SELECT current_user_id()) OR cohost_id = (SELECT current_cohost_id())
+  UNION ALL
+  SELECT 'report', id FROM reports JOIN report_targets ON report_id = id
+  WHERE (SELECT current_user_id()) IN (reporter_id, reported_user_id)
+    OR cohost_id = (SELECT current_cohost_id())
+) AS conflict
+WHERE (SELECT is_current_user_staff());
 
-GRANT EXECUTE ON FUNCTION get_account_summary, can_decide_subject, project_public_references
+GRANT SELECT ON staff_reviews, staff_reports, reported_messages, staff_accounts, staff_conflicts
   TO pinekey_app;
+GRANT EXECUTE ON FUNCTION project_public_references TO pinekey_app;

@@ -13,9 +13,13 @@ $$;
 
 CREATE FUNCTION assert_staff_decider(subject_type text, subject_id uuid) RETURNS void
 LANGUAGE plpgsql AS $$
+#variable_conflict use_variable
 BEGIN
   PERFORM assert_staff();
-  IF NOT can_decide_subject(subject_type, subject_id) THEN
+  IF EXISTS (
+    SELECT FROM staff_conflicts AS conflict
+    WHERE conflict.subject_type = subject_type AND conflict.subject_id = subject_id
+  ) THEN
     PERFORM raise_api_error(
       403, 'SELF_ACTION', format('The caller is a party to %sId=%s', subject_type, subject_id),
       'This involves you, so someone else on the team has to decide it.'

@@ -12,10 +12,7 @@ export class CardsRepository {
 
   listCards({ townId, county, services, cursor, limit }) {
     return this.database.queryRows(
-      `SELECT ${CARD_COLUMNS}
-       FROM property_cards AS card
-       WHERE card.property_id = ANY (ARRAY(SELECT list_seeking_card_ids($1, $2, $3, $4, $5, $6)))
-       ORDER BY card.published_at DESC, card.property_id DESC`,
+      `SELECT ${CARD_COLUMNS} FROM list_seeking_cards($1, $2, $3, $4, $5, $6) AS card`,
       [townId, county, services, ...decodeCursor(cursor, 2), limit + 1],
     );
   }
@@ -38,14 +35,15 @@ export class CardsRepository {
   /** Projects the current user's own property, with the given settings in place of saved ones. */
   findCardPreview(propertyId, { isPrivate, locationPrecision }) {
     return this.database.queryRow(
-      `SELECT ${CARD_COLUMNS}
-       FROM own_properties AS property
-       JOIN users AS owner ON owner.id = property.owner_id
-       CROSS JOIN LATERAL project_property_card(
-         jsonb_populate_record(NULL::properties, to_jsonb(property) || $2::jsonb),
-         owner.display_name
-       ) AS card
-       WHERE property.id = $1`,
+      // Without MATERIALIZED, each column of the card would rebuild the row from JSON.
+      `WITH preview AS MATERIALIZED (
+         SELECT jsonb_populate_record(NULL::properties, to_jsonb(saved) || $2::jsonb) AS property,
+                owner.display_name
+         FROM own_properties AS saved
+         JOIN users AS owner ON owner.id = saved.owner_id
+         WHERE saved.id = $1
+       )
+       SELECT ${CARD_COLUMNS} FROM preview, project_property_card(property, display_name) AS card`,
       [
         propertyId,
         JSON.stringify({ is_private: isPrivate, location_precision: locationPrecision }),

@@ -21,16 +21,13 @@ export class CohostsService {
   }
 
   async listCohosts(cohostQueryDto) {
-    const [rows, counts] = await Promise.all([
-      this.cohostsRepository.listCohosts(cohostQueryDto),
-      cohostQueryDto.cursor ? {} : this.cohostsRepository.countCohostsAndOwners(cohostQueryDto),
-    ]);
+    const { rows, counts } = await this.cohostsRepository.listCohosts(cohostQueryDto);
     const page = buildPage(rows, {
       limit: cohostQueryDto.limit,
       getSortKey: (row) => [row.hasCapacity, row.weightedRating, row.id],
       toItem: (row) => this.cohostSummaryMapper.toSummary(row),
     });
-    return { ...page, ...counts };
+    return cohostQueryDto.cursor ? page : { ...page, ...counts };
   }
 
   async getCohost(cohostId) {

@@ -32,25 +32,24 @@ export class ConversationsRepository {
     this.database = database;
   }
 
-  listConversations({ cursor, limit }) {
-    return this.database.queryRows(
-      `SELECT ${SUMMARY_COLUMNS}
-       FROM (
+  /** The unread total shares the statement, so an empty page is one row without a conversation. */
+  async listConversations({ cursor, limit }) {
+    const rows = await this.database.queryRows(
+      `WITH inbox AS (
          SELECT * FROM own_conversations
+       ), page AS (
+         SELECT * FROM inbox
          WHERE $1::timestamptz IS NULL OR (last_message_at, id) < ($1, $2::uuid)
          ORDER BY last_message_at DESC, id DESC
          LIMIT $3
-       ) AS conversation
-       ${SUMMARY_JOINS}
+       )
+       SELECT total_unread_count, ${SUMMARY_COLUMNS}
+       FROM (SELECT coalesce(sum(unread_count), 0) AS total_unread_count FROM inbox) AS counts
+       LEFT JOIN (page AS conversation ${SUMMARY_JOINS}) ON true
        ORDER BY conversation.last_message_at DESC, conversation.id DESC`,
       [...decodeCursor(cursor, 2), limit + 1],
     );
-  }
-
-  countUnreadMessages() {
-    return this.database.queryRow(
-      'SELECT coalesce(sum(unread_count), 0) AS total_unread_count FROM own_conversations',
-    );
+    return { rows: rows.filter((row) => row.id), totalUnreadCount: rows[0].totalUnreadCount };
   }
 
   findConversation(conversationId) {

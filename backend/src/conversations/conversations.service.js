@@ -16,10 +16,8 @@ export class ConversationsService {
   }
 
   async listConversations(pageQueryDto) {
-    const [rows, { totalUnreadCount }] = await Promise.all([
-      this.conversationsRepository.listConversations(pageQueryDto),
-      this.conversationsRepository.countUnreadMessages(),
-    ]);
+    const { rows, totalUnreadCount } =
+      await this.conversationsRepository.listConversations(pageQueryDto);
     const page = buildPage(rows, {
       limit: pageQueryDto.limit,
       getSortKey: (row) => [row.lastMessageAt, row.id],

@@ -18,27 +18,30 @@ export class MessagesRepository {
     this.privilegedDatabase = privilegedDatabase;
   }
 
-  /** Returns undefined when the current user may not read the conversation. */
-  async findLastSequence(conversationId) {
-    const row = await this.database.queryRow(
-      'SELECT last_sequence FROM own_conversations WHERE id = $1',
-      [conversationId],
-    );
-    return row?.lastSequence;
-  }
-
   /**
-   * Sequences have no gaps, so a range selects `limit + 1` rows. LIMIT would read the whole
-   * history, because PostgreSQL does not push it into a security barrier view.
+   * Returns undefined when the current user may not read the conversation.
+   *
+   * Sequences have no gaps, so a range selects `limit + 1` rows. ORDER BY with LIMIT would read the
+   * whole history, because PostgreSQL does not push them into a security barrier view.
    */
-  listMessages(conversationId, lastSequence, { cursor, limit }) {
-    const [cursorSequence] = decodeCursor(cursor, 1);
-    return this.database.queryRows(
-      `SELECT ${MESSAGE_COLUMNS} FROM conversation_messages AS message ${PITCH_JOIN}
-       WHERE message.conversation_id = $1 AND sequence < $2 AND sequence >= $2 - $3::integer
+  async listMessages(conversationId, { cursor, maxSequence, limit }) {
+    const rows = await this.database.queryRows(
+      `SELECT ${MESSAGE_COLUMNS}
+       FROM (
+         SELECT coalesce($2, least(last_sequence, $3) + 1) AS end_sequence
+         FROM own_conversations WHERE id = $1
+       ) AS page
+       LEFT JOIN LATERAL (
+         SELECT * FROM conversation_messages
+         WHERE conversation_id = $1
+           AND sequence < end_sequence AND sequence >= end_sequence - $4::integer
+         LIMIT $4
+       ) AS message ON true
+       ${PITCH_JOIN}
        ORDER BY sequence DESC`,
-      [conversationId, cursorSequence ?? lastSequence + 1, limit + 1],
+      [conversationId, ...decodeCursor(cursor, 1), maxSequence, limit + 1],
     );
+    return rows.length > 0 ? rows.filter((row) => row.messageId) : undefined;
   }
 
   /** For socket delivery, which runs outside any request. */

@@ -11,18 +11,13 @@ export class MessagesService {
     this.messagesRepository = messagesRepository;
   }
 
-  async listMessages(conversationId, { maxSequence, ...pageQueryDto }) {
-    const lastSequence = await this.messagesRepository.findLastSequence(conversationId);
-    if (lastSequence === undefined) {
+  async listMessages(conversationId, messageQueryDto) {
+    const rows = await this.messagesRepository.listMessages(conversationId, messageQueryDto);
+    if (!rows) {
       throw new RecordNotFoundException('conversationId');
     }
-    const rows = await this.messagesRepository.listMessages(
-      conversationId,
-      Math.min(lastSequence, maxSequence ?? Infinity),
-      pageQueryDto,
-    );
     return buildPage(rows, {
-      limit: pageQueryDto.limit,
+      limit: messageQueryDto.limit,
       getSortKey: (row) => [row.sequence],
       toItem: toMessage,
     });

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { decodeCursor } from '../common/pagination';
 import { DatabaseService } from '../database/database.service';
+import { selectAccountSummary } from './staff-subqueries';
 
 @Injectable()
 @Dependencies(DatabaseService)
@@ -32,8 +33,8 @@ export class DecisionsRepository {
   listDecisions({ accountId, cursor, limit }) {
     return this.database.queryRows(
       `SELECT id, subject_type, subject_id, action, reason, created_at,
-              get_account_summary(actor_id) AS actor,
-              get_account_summary(subject_user_id) AS subject_account,
+              ${selectAccountSummary('actor_id')} AS actor,
+              ${selectAccountSummary('subject_user_id')} AS subject_account,
               CASE subject_type
                 WHEN 'profile' THEN (SELECT business_name FROM cohost_profiles WHERE id = subject_id)
                 WHEN 'review' THEN (

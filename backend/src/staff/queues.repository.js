@@ -2,11 +2,22 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { decodeCursor } from '../common/pagination';
 import { DatabaseService } from '../database/database.service';
 import { STAFF_PROFILE_COLUMNS } from './staff-profile.mapper';
+import { selectAccountSummary, selectCanDecide } from './staff-subqueries';
 
-const buildPageClause = (alias) => `
-  AND ($1::timestamptz IS NULL OR (${alias}.submitted_at, ${alias}.id) > ($1, $2::uuid))
-  ORDER BY ${alias}.submitted_at, ${alias}.id
-  LIMIT $3`;
+const PROFILE_QUEUE = 'cohost_profiles WHERE submitted_at IS NOT NULL';
+const CLAIM_QUEUE = "claims WHERE status = 'pending'";
+const REVIEW_QUEUE = "staff_reviews WHERE status = 'pending'";
+const REPORT_QUEUE = "reports WHERE status = 'pending'";
+
+// Selects the ids first, so the joins and subqueries run for one page and not for the whole queue.
+const buildPageClause = (alias, queue) => `
+  WHERE ${alias}.id = ANY (ARRAY(
+    SELECT id FROM ${queue}
+      AND ($1::timestamptz IS NULL OR (submitted_at, id) > ($1, $2::uuid))
+    ORDER BY submitted_at, id
+    LIMIT $3
+  ))
+  ORDER BY ${alias}.submitted_at, ${alias}.id`;
 
 const toPageParameters = ({ cursor, limit }) => [...decodeCursor(cursor, 2), limit + 1];
 
@@ -20,10 +31,10 @@ export class QueuesRepository {
   countPendingItems() {
     return this.database.queryRow(
       `SELECT
-         (SELECT count(*) FROM cohost_profiles WHERE submitted_at IS NOT NULL) AS profiles,
-         (SELECT count(*) FROM claims WHERE status = 'pending') AS claims,
-         (SELECT count(*) FROM staff_reviews WHERE status = 'pending') AS reviews,
-         (SELECT count(*) FROM reports WHERE status = 'pending') AS reports`,
+         (SELECT count(*) FROM ${PROFILE_QUEUE}) AS profiles,
+         (SELECT count(*) FROM ${CLAIM_QUEUE}) AS claims,
+         (SELECT count(*) FROM ${REVIEW_QUEUE}) AS reviews,
+         (SELECT count(*) FROM ${REPORT_QUEUE}) AS reports`,
     );
   }
 
@@ -31,7 +42,7 @@ export class QueuesRepository {
     return this.database.queryRows(
       `SELECT ${STAFF_PROFILE_COLUMNS}
        FROM cohost_profiles AS profile
-       WHERE profile.submitted_at IS NOT NULL ${buildPageClause('profile')}`,
+       ${buildPageClause('profile', PROFILE_QUEUE)}`,
       toPageParameters(pageQuery),
     );
   }
@@ -39,14 +50,14 @@ export class QueuesRepository {
   listClaims(pageQuery) {
     return this.database.queryRows(
       `SELECT claim.id, claim.version, claim.submitted_at, claim.note, claim.property_id,
-              can_decide_subject('claim', claim.id) AS can_decide,
-              get_account_summary(claim.claimant_id) AS claimant,
+              ${selectCanDecide('claim', 'claim.id')} AS can_decide,
+              ${selectAccountSummary('claim.claimant_id')} AS claimant,
               property.title, property.address_line, property.listing_url,
               to_json(ARRAY(
                 SELECT json_build_object(
                   'id', rival.id, 'version', rival.version, 'submittedAt', rival.submitted_at,
-                  'note', rival.note, 'canDecide', can_decide_subject('claim', rival.id),
-                  'claimant', get_account_summary(rival.claimant_id)
+                  'note', rival.note, 'canDecide', ${selectCanDecide('claim', 'rival.id')},
+                  'claimant', ${selectAccountSummary('rival.claimant_id')}
                 )
                 FROM claims AS rival
                 WHERE rival.property_id = claim.property_id AND rival.id <> claim.id
@@ -55,7 +66,7 @@ export class QueuesRepository {
               )) AS rivals
        FROM claims AS claim
        JOIN properties AS property ON property.id = claim.property_id
-       WHERE claim.status = 'pending' ${buildPageClause('claim')}`,
+       ${buildPageClause('claim', CLAIM_QUEUE)}`,
       toPageParameters(pageQuery),
     );
   }
@@ -64,12 +75,12 @@ export class QueuesRepository {
     return this.database.queryRows(
       `SELECT review.id, review.version, review.submitted_at, review.cohost_id, review.author_name,
               review.rating, review.text, review.relationship, review.has_accepted_pitch,
-              can_decide_subject('review', review.id) AS can_decide,
-              get_account_summary(review.author_id) AS author,
+              ${selectCanDecide('review', 'review.id')} AS can_decide,
+              ${selectAccountSummary('review.author_id')} AS author,
               cohost.live_business_name AS business_name
        FROM staff_reviews AS review
        JOIN cohost_profiles AS cohost ON cohost.id = review.cohost_id
-       WHERE review.status = 'pending' ${buildPageClause('review')}`,
+       ${buildPageClause('review', REVIEW_QUEUE)}`,
       toPageParameters(pageQuery),
     );
   }
@@ -78,16 +89,16 @@ export class QueuesRepository {
     return this.database.queryRows(
       `SELECT report.id, report.version, report.submitted_at, report.target_type, report.target_id,
               report.category, report.note,
-              can_decide_subject('report', report.id) AS can_decide,
-              get_account_summary(report.reporter_id) AS reporter,
-              get_account_summary(report.reported_user_id) AS reported_account,
+              ${selectCanDecide('report', 'report.id')} AS can_decide,
+              ${selectAccountSummary('report.reporter_id')} AS reporter,
+              ${selectAccountSummary('report.reported_user_id')} AS reported_account,
               report.cohost_id, report.business_name, report.property_id, report.property_title,
               report.target_text, report.review_rating, report.is_private_search,
               report.available_actions,
               (SELECT count(*) - 1 FROM reports WHERE target_id = report.target_id)
                 AS other_report_count
        FROM staff_reports AS report
-       WHERE report.status = 'pending' ${buildPageClause('report')}`,
+       ${buildPageClause('report', REPORT_QUEUE)}`,
       toPageParameters(pageQuery),
     );
   }

@@ -2,10 +2,10 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { decodeCursor } from '../common/pagination';
 import { DatabaseService } from '../database/database.service';
 import { STAFF_PROFILE_COLUMNS } from './staff-profile.mapper';
+import { selectAccountSummary } from './staff-subqueries';
 
 const toLikePatterns = (search) =>
   search
-    .replace(/['’]/g, '')
     .replace(/[\\%_]/g, '\\$&')
     .split(/\s+/)
     .map((word) => `%${word}%`);
@@ -17,22 +17,27 @@ export class StaffCohostsRepository {
     this.database = database;
   }
 
-  /** Requires every word of `search`. Apostrophes are ignored, since keyboards differ on them. */
+  /** Requires every word of `search`. */
   searchCohosts({ search, status, cursor, limit }) {
     return this.database.queryRows(
-      `SELECT profile.id, profile.business_name, profile.status, profile.verified,
-              profile.created_at, get_insurance_status(profile) AS insurance_status,
-              get_account_summary(profile.user_id) AS account
+      `WITH page AS (
+         SELECT profile.id
+         FROM cohost_profiles AS profile
+         JOIN users ON users.id = profile.user_id
+         WHERE profile.deleted_at IS NULL
+           AND profile.staff_search_text || ' ' || users.staff_search_text
+             LIKE ALL (ARRAY(SELECT normalize_search_text(unnest($1::text[]))))
+           AND ($2::text IS NULL OR profile.status = $2)
+           AND ($3::timestamptz IS NULL OR (profile.created_at, profile.id) < ($3, $4::uuid))
+         ORDER BY profile.created_at DESC, profile.id DESC
+         LIMIT $5
+       )
+       SELECT id, business_name, status, verified, created_at,
+              get_insurance_status(profile) AS insurance_status,
+              ${selectAccountSummary('profile.user_id')} AS account
        FROM cohost_profiles AS profile
-       JOIN users ON users.id = profile.user_id
-       WHERE profile.deleted_at IS NULL
-         AND translate(
-           concat_ws(' ', business_name, live_business_name, display_name, email), '''’', ''
-         ) ILIKE ALL ($1::text[])
-         AND ($2::text IS NULL OR profile.status = $2)
-         AND ($3::timestamptz IS NULL OR (profile.created_at, profile.id) < ($3, $4::uuid))
-       ORDER BY profile.created_at DESC, profile.id DESC
-       LIMIT $5`,
+       WHERE id = ANY (ARRAY(SELECT id FROM page))
+       ORDER BY created_at DESC, id DESC`,
       [toLikePatterns(search), status, ...decodeCursor(cursor, 2), limit + 1],
     );
   }

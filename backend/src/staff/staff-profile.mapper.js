@@ -3,6 +3,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { InsuranceStatus, ProfileStatus } from '../common/enums';
 import { PhotoUrlsService } from '../photos/photo-urls.service';
 import { OWN_PROFILE_COLUMNS, OwnProfileMapper } from '../profiles/own-profile.mapper';
+import { selectAccountSummary, selectCanDecide } from './staff-subqueries';
 
 /** The columns that StaffProfileMapper reads, from `cohost_profiles AS profile`. */
 export const STAFF_PROFILE_COLUMNS = `${OWN_PROFILE_COLUMNS},
@@ -10,8 +11,8 @@ export const STAFF_PROFILE_COLUMNS = `${OWN_PROFILE_COLUMNS},
   profile.live_specialties, profile.live_portfolio, profile.live_references, profile.listed_at,
   profile.has_unreviewed_credentials,
   project_public_references(profile.client_references) AS public_references,
-  get_account_summary(profile.user_id) AS account,
-  can_decide_subject('profile', profile.id) AS can_decide`;
+  ${selectAccountSummary('profile.user_id')} AS account,
+  ${selectCanDecide('profile', 'profile.id')} AS can_decide`;
 
 const toTextEntry = (text) => ({ text });
 const toPhotoEntry = (photoId) => ({ photoId });

@@ -19,13 +19,7 @@ export class TownsRepository {
     return this.database.queryRows(
       `SELECT location_id,
               coalesce(cohost_count, 0) AS cohost_count, coalesce(owner_count, 0) AS owner_count
-       FROM owner_counts
-       FULL JOIN (
-         SELECT unnest(town_ids || counties || ARRAY['region']) AS location_id,
-                count(*) AS cohost_count
-         FROM cohost_directory
-         GROUP BY location_id
-       ) AS cohost_counts USING (location_id)`,
+       FROM owner_counts FULL JOIN location_counts USING (location_id)`,
     );
   }
 

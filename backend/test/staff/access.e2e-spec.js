@@ -42,6 +42,8 @@ describe('staff access in SQL', () => {
     'staff_decisions',
     'staff_reviews',
     'staff_reports',
+    'staff_accounts',
+    'staff_conflicts',
     'reported_messages',
   ])('shows %s to staff only', async (relationName) => {
     const { conversation } = await createReview();
