@@ -9,7 +9,7 @@ export const COHOST_SUMMARY_COLUMNS = `
   cohost.rating_count, cohost.public_rating_avg, cohost.public_rating_count,
   cohost.public_rating_url, cohost.median_reply_minutes`;
 
-export const toPublicRating = (row) =>
+const toPublicRating = (row) =>
   row.publicRatingAvg === null
     ? null
     : { average: row.publicRatingAvg, count: row.publicRatingCount, url: row.publicRatingUrl };

@@ -5,6 +5,7 @@ import {
   Dependencies,
   Get,
   HttpCode,
+  HttpStatus,
   Patch,
   Post,
   Put,
@@ -63,7 +64,7 @@ export class PropertiesController {
   }
 
   @Delete(':id')
-  @HttpCode(204)
+  @HttpCode(HttpStatus.NO_CONTENT)
   @ApiNoContentResponse()
   @Bind(UuidParam('id'))
   deleteProperty(propertyId) {

@@ -4,6 +4,7 @@ import {
   Delete,
   Dependencies,
   HttpCode,
+  HttpStatus,
   Post,
   Put,
   UploadedFile,
@@ -40,7 +41,7 @@ export class PropertyPhotosController {
   }
 
   @Delete('photos/:photoId')
-  @HttpCode(204)
+  @HttpCode(HttpStatus.NO_CONTENT)
   @ApiNoContentResponse()
   @Bind(CurrentUser(), UuidParam('id'), UuidParam('photoId'))
   deletePropertyPhoto(user, propertyId, photoId) {

@@ -39,11 +39,16 @@ async function observeEndedSearch(endSearch, propertyOverrides) {
 }
 
 describe.each([true, false])('the end of a search with isPrivate=%s', (isPrivate) => {
+  it('sends the co-host one change event', async () => {
+    const { events } = await observeEndedSearch(deleteProperty, { isPrivate });
+
+    expect(events).toMatchObject([{ eventName: 'conversation:changed' }]);
+  });
+
   it('leaves the co-host a read-only conversation without card or disclosures', async () => {
-    const { events, responses } = await observeEndedSearch(deleteProperty, { isPrivate });
+    const { responses } = await observeEndedSearch(deleteProperty, { isPrivate });
 
     const [, conversation, disclosures, messages] = responses;
-    expect(events).toMatchObject([{ eventName: 'conversation:changed' }]);
     expect(conversation).toMatchObject({
       isReadOnly: true,
       readOnlyReason: 'This search has ended',

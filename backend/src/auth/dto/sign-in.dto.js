@@ -8,7 +8,7 @@ import { UserDto } from '../../users/dto/user.dto';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
-export const IdentityProvider = defineEnum('IdentityProvider', ['apple', 'google']);
+const IdentityProvider = defineEnum('IdentityProvider', ['apple', 'google']);
 
 const SignInCodeField = () =>
   defineField(

@@ -1,9 +1,14 @@
+import { MAX_ADDRESS_LENGTH } from '../../addresses/dto/address.dto';
 import { County } from '../../common/enums';
 import { BooleanField, EnumField, StringField, UuidField } from '../../common/fields';
 import { PageQueryDto, PageType } from '../../common/pagination';
 
 export class ClaimablePropertyQueryDto extends PageQueryDto {
-  @StringField({ minLength: 2, maxLength: 200, description: 'Any part of the address.' })
+  @StringField({
+    minLength: 2,
+    maxLength: MAX_ADDRESS_LENGTH,
+    description: 'Any part of the address.',
+  })
   address;
 }
 

@@ -4,7 +4,7 @@ import { RatingCountDto, ReviewEligibilityDto, ReviewPageDto } from '../../revie
 import { CohostSummaryDto } from './cohost-summary.dto';
 import { PortfolioItemDto } from './portfolio-item.dto';
 
-export class PublicReferenceDto {
+class PublicReferenceDto {
   @StringField()
   relation;
 

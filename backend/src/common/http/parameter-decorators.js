@@ -8,7 +8,7 @@ const PARAMETER_TYPES_KEY = 'design:paramtypes';
  * JavaScript emits no parameter types. Without this metadata ValidationPipe skips the parameter
  * silently and Swagger omits it.
  */
-export const withParameterType = (type, decorator) => (target, methodName, parameterIndex) => {
+const withParameterType = (type, decorator) => (target, methodName, parameterIndex) => {
   const parameterTypes = Reflect.getOwnMetadata(PARAMETER_TYPES_KEY, target, methodName) ?? [];
   parameterTypes[parameterIndex] = type;
   Reflect.defineMetadata(PARAMETER_TYPES_KEY, parameterTypes, target, methodName);

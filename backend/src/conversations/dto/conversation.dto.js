@@ -22,7 +22,7 @@ export class CreateConversationDto {
   cohostId;
 }
 
-export class OtherPartyDto {
+class OtherPartyDto {
   @StringField({ description: 'The business name, the name on the card, or "Deleted account".' })
   name;
 
@@ -34,7 +34,7 @@ export class OtherPartyDto {
 }
 
 /** Masked even during a reveal, so the app may store it. */
-export class ConversationSummaryDto {
+class ConversationSummaryDto {
   @UuidField()
   id;
 

@@ -13,7 +13,7 @@ export class SharedContactDto {
   phone;
 }
 
-export class RevealedIdentityDto {
+class RevealedIdentityDto {
   @StringField({ isNullable: true })
   ownerName;
 

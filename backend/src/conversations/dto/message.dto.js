@@ -12,9 +12,9 @@ import {
 import { PageQueryDto, PageType } from '../../common/pagination';
 import { PitchDto } from '../../pitches/dto/pitch.dto';
 
-export const MessageKind = defineEnum('MessageKind', ['text', 'pitch', 'quote_request']);
+const MessageKind = defineEnum('MessageKind', ['text', 'pitch', 'quote_request']);
 
-export class MessageQuoteRequestDto {
+class MessageQuoteRequestDto {
   @UuidField()
   id;
 

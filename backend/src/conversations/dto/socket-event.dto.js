@@ -17,7 +17,7 @@ export class SendMessageDto {
 }
 
 /** `message:ack`, to the socket that sent the message. It has either `message` or `error`. */
-export class MessageAckDto {
+class MessageAckDto {
   @StringField({ isNullable: true, description: 'Null when the payload had no string clientId.' })
   clientId;
 
@@ -38,7 +38,7 @@ export class MarkReadDto {
 }
 
 /** `read`, to both parties. */
-export class ReadReceiptDto extends MarkReadDto {
+class ReadReceiptDto extends MarkReadDto {
   @IntegerField()
   sequence;
 
@@ -47,7 +47,7 @@ export class ReadReceiptDto extends MarkReadDto {
 }
 
 /** `conversation:changed`, to each party whose view of the conversation changed. */
-export class ConversationChangedDto {
+class ConversationChangedDto {
   @UuidField()
   conversationId;
 

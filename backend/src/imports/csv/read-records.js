@@ -12,7 +12,7 @@ const BATCH_SIZE = 100;
  * @property {Function} dtoClass The matching editor's DTO, whose rules also apply to each row.
  * @property {(values: object) => { record?: object, error?: { field: string, reason: string } }}
  *   buildRecord
- * @property {(record: object) => string} getKey Rows with one key describe the same thing.
+ * @property {(record: object) => string} getKey Rows with one key describe the same record.
  * @property {string} keyField The column that gets the error when two such rows differ.
  * @property {(record: object) => { title: string, detail: string }} describeRecord
  */

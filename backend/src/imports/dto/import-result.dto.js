@@ -12,7 +12,7 @@ export const MAX_PREVIEW_ROW_COUNT = 100;
 
 export const ImportAction = defineEnum('ImportAction', ['create', 'update', 'skip']);
 
-export class ImportErrorDto {
+class ImportErrorDto {
   @IntegerField({ description: 'As the spreadsheet shows it.' })
   rowNumber;
 
@@ -26,7 +26,7 @@ export class ImportErrorDto {
   reason;
 }
 
-export class ImportPreviewRowDto {
+class ImportPreviewRowDto {
   @IntegerField()
   rowNumber;
 

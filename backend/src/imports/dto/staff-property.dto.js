@@ -1,6 +1,7 @@
-import { PickType } from '@nestjs/swagger';
-import { County, PropertyTier } from '../../common/enums';
-import { EnumField, StringField, UuidField } from '../../common/fields';
+import { OmitType, PickType } from '@nestjs/swagger';
+import { ClaimablePropertyDto } from '../../claims/dto/claimable-property.dto';
+import { PropertyTier } from '../../common/enums';
+import { EnumField } from '../../common/fields';
 import { CreatePropertyDto } from '../../properties/dto/property-input.dto';
 
 export class CreateUnclaimedPropertyDto extends PickType(CreatePropertyDto, [
@@ -16,19 +17,4 @@ export class CreateUnclaimedPropertyDto extends PickType(CreatePropertyDto, [
   tier;
 }
 
-export class StaffPropertyDto {
-  @UuidField()
-  id;
-
-  @StringField()
-  title;
-
-  @StringField()
-  addressLine;
-
-  @StringField()
-  townId;
-
-  @EnumField(County)
-  county;
-}
+export class StaffPropertyDto extends OmitType(ClaimablePropertyDto, ['canClaim']) {}

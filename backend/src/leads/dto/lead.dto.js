@@ -15,7 +15,7 @@ import { PitchDto } from '../../pitches/dto/pitch.dto';
 export const LeadStage = defineEnum('LeadStage', ['new', 'pitched', 'in_talks', 'won', 'lost']);
 
 /** The four kinds of points add up to the fit score. */
-export class FitBreakdownDto {
+class FitBreakdownDto {
   @IntegerField({ description: '0 or 40.' })
   townPoints;
 
@@ -81,7 +81,7 @@ export class LeadDto {
 }
 
 /** Keyed by LeadStage value, plus the total. */
-export class LeadCountsDto {
+class LeadCountsDto {
   @IntegerField()
   all;
 

@@ -16,7 +16,7 @@ import { PitchDto } from './pitch.dto';
 const CostInput = defineEnum('CostInput', ['revenue', 'monthly_hours']);
 
 /** Deleting an account erases these fields, so here they can be null. */
-export class PitchSenderDto extends CohostSummaryDto {
+class PitchSenderDto extends CohostSummaryDto {
   @IntegerField({ isNullable: true })
   experienceYears;
 
@@ -34,7 +34,7 @@ export class PitchSenderDto extends CohostSummaryDto {
 }
 
 /** A pitch as the owner's inbox and comparison show it. */
-export class ReceivedPitchDto extends PitchDto {
+class ReceivedPitchDto extends PitchDto {
   @ObjectField(PitchSenderDto)
   cohost;
 
@@ -54,7 +54,7 @@ export class ReceivedPitchDto extends PitchDto {
   isLowestCost;
 }
 
-export class PitchedPropertyDto {
+class PitchedPropertyDto {
   @UuidField()
   id;
 

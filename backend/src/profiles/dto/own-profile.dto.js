@@ -21,7 +21,7 @@ export const ProfileBannerState = defineEnum('ProfileBannerState', [
   'changes_rejected',
 ]);
 
-export class InsuranceDto {
+class InsuranceDto {
   @UuidField()
   photoId;
 

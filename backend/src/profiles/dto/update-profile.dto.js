@@ -17,7 +17,7 @@ import { PhotoIdField } from './profile-photo.dto';
 const CLEARABLE = { isOptional: true, isNullable: true };
 const OPTIONAL_LIST = { isOptional: true, isArray: true };
 
-export class UpdatePortfolioItemDto {
+class UpdatePortfolioItemDto {
   @PhotoIdField()
   photoId;
 
@@ -42,7 +42,7 @@ export class ClientReferenceDto {
   contactShared;
 }
 
-export class UpdateInsuranceDto {
+class UpdateInsuranceDto {
   @PhotoIdField({ description: 'The photo of the certificate.' })
   photoId;
 

@@ -1,4 +1,5 @@
 import { IntersectionType, OmitType, PartialType, PickType } from '@nestjs/swagger';
+import { MAX_ADDRESS_LENGTH } from '../../addresses/dto/address.dto';
 import { County, PropertyTier, Service } from '../../common/enums';
 import {
   BooleanField,
@@ -21,7 +22,7 @@ class PropertyDetailsDto {
   @StringField({ minLength: 1, maxLength: 100 })
   title;
 
-  @StringField({ minLength: 1, maxLength: 200 })
+  @StringField({ minLength: 1, maxLength: MAX_ADDRESS_LENGTH })
   addressLine;
 
   @EnumField(County, {

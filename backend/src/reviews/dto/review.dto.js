@@ -26,7 +26,7 @@ class ReviewContentDto {
   relationship;
 }
 
-export class ReviewDto extends ReviewContentDto {
+class ReviewDto extends ReviewContentDto {
   @StringField({ description: 'The month of submission, as `YYYY-MM`.' })
   month;
 }

@@ -10,7 +10,7 @@ import {
 } from '../../common/fields';
 import { PageType } from '../../common/pagination';
 
-export class LocationCountsDto {
+class LocationCountsDto {
   @IntegerField()
   cohostCount;
 
@@ -18,12 +18,12 @@ export class LocationCountsDto {
   ownerCount;
 }
 
-export class CountyCountsDto extends LocationCountsDto {
+class CountyCountsDto extends LocationCountsDto {
   @EnumField(County)
   county;
 }
 
-export class TownSummaryDto extends LocationCountsDto {
+class TownSummaryDto extends LocationCountsDto {
   @StringField()
   id;
 
@@ -52,7 +52,7 @@ export class TownDirectoryDto extends PageType(TownSummaryDto) {
 }
 
 /** Percentages of booking revenue. */
-export class TypicalFeeDto {
+class TypicalFeeDto {
   @NumberField()
   lowerQuartile;
 
