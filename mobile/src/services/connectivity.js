@@ -18,15 +18,32 @@ function probeServer() {
  * app comes to the foreground. Returns a function that stops watching.
  */
 export function watchConnectivity(onResume) {
+  let earliestResumeTime = 0;
+  let resumeTimer;
+
+  // When a proxy fails one route while others answer, each refetch loses and regains the
+  // connection, which would start the next refetch at once.
+  function resumeThrottled() {
+    clearTimeout(resumeTimer);
+    const delayMs = earliestResumeTime - Date.now();
+    if (delayMs > 0) {
+      resumeTimer = setTimeout(resumeThrottled, delayMs);
+    } else {
+      earliestResumeTime = Date.now() + PROBE_INTERVAL_MS;
+      onResume();
+    }
+  }
+
   // Only Pinekey's own server matters, so NetInfo must not poll its third-party URL.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+    earliestResumeTime = 0;
     useConnectionStore.setState({ isDeviceOnline: isConnected !== false });
     probeServer();
   });
   const stopStore = useConnectionStore.subscribe((state, previousState) => {
     if (selectIsOnline(state) && !selectIsOnline(previousState)) {
-      onResume();
+      resumeThrottled();
     }
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
@@ -41,5 +58,6 @@ export function watchConnectivity(onResume) {
     stopStore();
     appStateSubscription.remove();
     clearInterval(probeTimer);
+    clearTimeout(resumeTimer);
   };
 }

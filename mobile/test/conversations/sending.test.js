@@ -133,7 +133,7 @@ describe('a refused message', () => {
 });
 
 describe('an unsent message at the end of a session', () => {
-  const owner = buildOwner();
+  let owner;
 
   async function expireSession() {
     await rejectSessionToken();
@@ -148,6 +148,8 @@ describe('an unsent message at the end of a session', () => {
   }
 
   beforeEach(async () => {
+    // A new account, because the previous test's throttled cache write can still be pending.
+    owner = buildOwner();
     serveConversation();
     await launchApp({ user: owner, path: CONVERSATION_PATH });
     await setIsOnline(false);
