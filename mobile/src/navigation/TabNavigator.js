@@ -8,10 +8,11 @@ import { TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();
 
-const getScreenOptions = ({ navigation }) => ({
-  headerShown: false,
-  sceneStyle: navigation.isFocused() ? null : INACTIVE_TAB_STYLE,
-});
+function getScreenOptions({ navigation, route }) {
+  const { index, routes } = navigation.getState();
+  const isActive = routes[index].name === route.name;
+  return { headerShown: false, sceneStyle: isActive ? null : INACTIVE_TAB_STYLE };
+}
 
 function TabBar(props) {
   const unreadCount = useUnreadCount();
