@@ -36,7 +36,7 @@ export async function verifyDatabase(databaseUrl) {
   if (rows[0].role !== APPLICATION_ROLE) {
     throw new StartupError(
       `Requests would run as role=${rows[0].role}, not ${APPLICATION_ROLE}. ` +
-        'Remove the options parameter from DATABASE_URL.',
+        'Remove the options parameter from DATABASE_URL, and connect without a pooler.',
     );
   }
   if (rows[0].cards_view === null) {
