@@ -10,6 +10,7 @@ const SUMMARY_COLUMNS = `
   conversation.role, conversation.last_message_at, conversation.unread_count,
   details.other_party_name, details.other_party_logo_photo_id, details.is_other_party_deleted,
   details.property_label, details.is_private AS is_property_private, details.is_read_only,
+  details.owner_shares_contact, details.cohost_shares_contact,
   message.id AS message_id, message.sequence, message.sender_role, message.kind, message.sent_at,
   left(message.body, ${PREVIEW_LENGTH}) AS body`;
 
@@ -56,8 +57,7 @@ export class ConversationsRepository {
     return this.database.queryRow(
       `SELECT ${SUMMARY_COLUMNS}, ${CARD_COLUMNS},
               conversation.read_sequence, conversation.other_party_read_sequence,
-              details.read_only_reason, details.block_id, details.owner_shares_contact,
-              details.cohost_shares_contact, details.is_revealed,
+              details.read_only_reason, details.block_id, details.is_revealed,
               details.other_revealed_cohost_name,
               conversation.role = 'cohost'
                 AND NOT EXISTS (SELECT FROM get_pitch_refusal(conversation.property_id)) AS can_pitch

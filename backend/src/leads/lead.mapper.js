@@ -24,6 +24,8 @@ export class LeadMapper {
 
   toLead(row, viewerId) {
     return {
+      id: row.leadPropertyId,
+      cohostId: row.cohostId,
       propertyId: row.leadPropertyId,
       stage: row.stage,
       card: row.hasCard ? this.propertyCardMapper.toListCard(row, viewerId) : null,

@@ -9,6 +9,7 @@ const LEAD_COLUMNS = `
   lead.shared_service_count, lead.town_points, lead.service_points, lead.capacity_points,
   lead.insurance_points, lead.is_quote_requested, lead.conversation_id, lead.remind_at,
   (lead.remind_at <= now()) IS TRUE AS is_reminder_due,
+  (SELECT current_cohost_id()) AS cohost_id,
   get_pitch_refusal_reason(lead.refusal_code) AS refusal_reason,
   ${CARD_COLUMNS}, ${PITCH_COLUMNS}`;
 

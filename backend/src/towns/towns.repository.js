@@ -3,6 +3,10 @@ import { DatabaseService } from '../database/database.service';
 
 const MIN_FEE_SAMPLE_SIZE = 5;
 
+const TOWN_COLUMNS = `
+  id, name, county, lat, lng, listing_count, avg_daily_rate, occupancy_pct, stats_source,
+  stats_as_of`;
+
 @Injectable()
 @Dependencies(DatabaseService)
 export class TownsRepository {
@@ -11,7 +15,7 @@ export class TownsRepository {
   }
 
   listTowns() {
-    return this.database.queryRows('SELECT id, name, county, lat, lng FROM towns ORDER BY name');
+    return this.database.queryRows(`SELECT ${TOWN_COLUMNS} FROM towns ORDER BY name`);
   }
 
   /** `locationId` is a town id, a county name or 'region'. A location with no counts has no row. */
@@ -24,12 +28,7 @@ export class TownsRepository {
   }
 
   findTown(townId) {
-    return this.database.queryRow(
-      `SELECT id, name, county, lat, lng, listing_count, avg_daily_rate, occupancy_pct,
-              stats_source, stats_as_of
-       FROM towns WHERE id = $1`,
-      [townId],
-    );
+    return this.database.queryRow(`SELECT ${TOWN_COLUMNS} FROM towns WHERE id = $1`, [townId]);
   }
 
   findTypicalFee(townId) {

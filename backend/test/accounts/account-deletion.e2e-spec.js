@@ -80,7 +80,7 @@ describe('DELETE /me', () => {
 
     await deleteAccount(user);
 
-    expect(await getBody(otherSession, '/me')).toMatchObject({ statusCode: 401 });
+    expect((await createApiClient(otherSession).get('/me')).status).toBe(401);
   });
 
   it('closes the socket of another session', async () => {

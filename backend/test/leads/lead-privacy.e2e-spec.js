@@ -24,7 +24,7 @@ async function createHiddenAndDeletedLeads() {
   return { cohost, hidden, deleted };
 }
 
-const omitIds = ({ propertyId, conversationId, ...lead }) => lead;
+const omitIds = ({ id, propertyId, conversationId, ...lead }) => lead;
 
 describe('a stored lead for a hidden property', () => {
   it('is identical to one for a deleted property', async () => {

@@ -59,6 +59,12 @@ class ConversationSummaryDto {
   @BooleanField()
   isReadOnly;
 
+  @BooleanField()
+  ownerSharesContact;
+
+  @BooleanField()
+  cohostSharesContact;
+
   @ObjectField(MessagePreviewDto, { isNullable: true, description: 'Its body is truncated.' })
   lastMessage;
 
@@ -93,12 +99,6 @@ export class ConversationDto extends ConversationSummaryDto {
 
   @IntegerField()
   otherPartyReadSequence;
-
-  @BooleanField()
-  ownerSharesContact;
-
-  @BooleanField()
-  cohostSharesContact;
 
   @BooleanField({ description: 'Whether the co-host of this conversation has the reveal.' })
   isRevealed;

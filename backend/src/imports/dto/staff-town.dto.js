@@ -1,6 +1,7 @@
-import { County } from '../../common/enums';
-import { DateField, EnumField, IntegerField, NumberField, StringField } from '../../common/fields';
+import { OmitType } from '@nestjs/swagger';
+import { DateField, IntegerField, NumberField, StringField } from '../../common/fields';
 import { PageType } from '../../common/pagination';
+import { TownSummaryDto } from '../../towns/dto/town.dto';
 
 export class UpdateTownStatsDto {
   @IntegerField({ minimum: 0, maximum: 99_999 })
@@ -19,30 +20,11 @@ export class UpdateTownStatsDto {
   statsAsOf;
 }
 
-export class StaffTownDto {
-  @StringField()
-  id;
-
-  @StringField()
-  name;
-
-  @EnumField(County)
-  county;
-
-  @IntegerField({ isNullable: true })
-  listingCount;
-
-  @NumberField({ isNullable: true })
-  avgDailyRate;
-
-  @NumberField({ isNullable: true })
-  occupancyPct;
-
-  @StringField({ isNullable: true })
-  statsSource;
-
-  @DateField({ isNullable: true })
-  statsAsOf;
-}
+export class StaffTownDto extends OmitType(TownSummaryDto, [
+  'lat',
+  'lng',
+  'cohostCount',
+  'ownerCount',
+]) {}
 
 export class StaffTownPageDto extends PageType(StaffTownDto) {}

@@ -36,6 +36,12 @@ class FitBreakdownDto {
 }
 
 export class LeadDto {
+  @UuidField({ description: 'Equals `propertyId`: a co-host has one lead for a property.' })
+  id;
+
+  @UuidField()
+  cohostId;
+
   @UuidField()
   propertyId;
 

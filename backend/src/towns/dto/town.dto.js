@@ -23,7 +23,7 @@ class CountyCountsDto extends LocationCountsDto {
   county;
 }
 
-class TownSummaryDto extends LocationCountsDto {
+export class TownSummaryDto extends LocationCountsDto {
   @StringField()
   id;
 
@@ -38,6 +38,21 @@ class TownSummaryDto extends LocationCountsDto {
 
   @NumberField()
   lng;
+
+  @IntegerField({ isNullable: true })
+  listingCount;
+
+  @NumberField({ isNullable: true })
+  avgDailyRate;
+
+  @NumberField({ isNullable: true })
+  occupancyPct;
+
+  @StringField({ isNullable: true })
+  statsSource;
+
+  @DateField({ isNullable: true, description: 'The five statistics fields are null together.' })
+  statsAsOf;
 }
 
 export class TownDirectoryDto extends PageType(TownSummaryDto) {
@@ -67,21 +82,6 @@ class TypicalFeeDto {
 }
 
 export class TownDto extends TownSummaryDto {
-  @IntegerField({ isNullable: true })
-  listingCount;
-
-  @NumberField({ isNullable: true })
-  avgDailyRate;
-
-  @NumberField({ isNullable: true })
-  occupancyPct;
-
-  @StringField({ isNullable: true })
-  statsSource;
-
-  @DateField({ isNullable: true, description: 'The five statistics fields are null together.' })
-  statsAsOf;
-
   @ObjectField(TypicalFeeDto, {
     isNullable: true,
     description: 'Null until five co-hosts there charge a percentage.',
