@@ -33,7 +33,7 @@ export const SERVICE_OPTIONS = toOptions(SERVICE_LABELS, {
   [Service.RESTOCK]: 'cube-outline',
 });
 
-export const FEE_MODEL_LABELS = {
+const FEE_MODEL_LABELS = {
   [FeeModel.PERCENT]: 'Percent',
   [FeeModel.FLAT]: 'Monthly',
   [FeeModel.HOURLY]: 'Hourly',

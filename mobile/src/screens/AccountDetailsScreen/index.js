@@ -37,7 +37,7 @@ export function AccountDetailsScreen() {
   });
   const { isDirty, isSubmitting } = form.formState;
   const roleWarning = describeRemovedRole(user, useWatch({ control: form.control, name: 'roles' }));
-  const allowLeaving = useDiscardGuard(isDirty);
+  const allowLeaving = useDiscardGuard(isDirty && !isSubmitting);
   const submitForm = useFormSubmit(form, async (values) => {
     showWriteToast(await submitChanges(values), 'Your details are saved.');
     allowLeaving();

@@ -20,7 +20,8 @@ export function ReportScreen({ route }) {
   const navigation = useAppNavigation();
   const submitReport = useQueuedWrite('createReport');
   const form = useForm({ defaultValues: { category: null, note: '' } });
-  const allowLeaving = useDiscardGuard(Boolean(form.formState.dirtyFields.note));
+  const { dirtyFields, isSubmitting } = form.formState;
+  const allowLeaving = useDiscardGuard(Boolean(dirtyFields.note) && !isSubmitting);
   const submitForm = useFormSubmit(form, async (values) => {
     const outcome = await submitReport({ targetType, targetId, ...values });
     showWriteToast(outcome, 'Thank you. Our team will take a look.');
@@ -35,9 +36,7 @@ export function ReportScreen({ route }) {
     <Screen
       title={`Report this ${REPORT_TARGET_NOUNS[targetType]}`}
       isModal
-      footer={
-        <Button label="Send report" isLoading={form.formState.isSubmitting} onPress={submitForm} />
-      }
+      footer={<Button label="Send report" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <ScrollBody>
         <ChoiceField form={form} name="category" label="What’s wrong?" options={CATEGORY_OPTIONS} />
