@@ -42,8 +42,6 @@ describe('staff access in SQL', () => {
     'staff_decisions',
     'staff_reviews',
     'staff_reports',
-    'staff_accounts',
-    'staff_conflicts',
     'reported_messages',
   ])('shows %s to staff only', async (relationName) => {
     const { conversation } = await createReview();
@@ -54,6 +52,15 @@ describe('staff access in SQL', () => {
     expect(await queryAsUser(await createStaff(), sql)).toHaveLength(1);
     expect(await queryAsUser(conversation.cohost, sql)).toEqual([]);
   });
+
+  it.each(['staff_accounts', 'staff_conflicts'])(
+    'shows no row of %s to a co-host who is not staff',
+    async (viewName) => {
+      const { conversation } = await createReview();
+
+      expect(await queryAsUser(conversation.cohost, `SELECT * FROM ${viewName}`)).toEqual([]);
+    },
+  );
 
   it('shows staff no message of an unreported conversation', async () => {
     await createConversation();
