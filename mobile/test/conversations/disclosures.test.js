@@ -23,14 +23,14 @@ const REVEAL_ROUTE = 'PUT /conversations/{id}/reveal';
 const PROPERTY_ROUTE = 'GET /properties/{id}';
 
 const CONTACT = { email: 'elena@example.com', phone: '+15705550142' };
-const REVEAL = { ownerName: 'Elena Marchetti', propertyTitle: 'Hemlock Lodge' };
+const REVEAL = { ownerName: 'Elena Marchetti', propertyTitle: 'Stargazer Cabin' };
 const PROPERTY = buildFixture('PropertyDto', {
   title: REVEAL.propertyTitle,
   ownerName: REVEAL.ownerName,
   addressLine: '12 Sawkill Road, Milford',
   photos: [buildFixture('PhotoDto', { url: 'http://127.0.0.1/signed-photo' })],
 });
-const DISCLOSED_TEXT_PATTERN = /elena|0142|Hemlock|Sawkill|signed-photo/i;
+const DISCLOSED_TEXT_PATTERN = /elena|555-?0142|Stargazer|Sawkill|signed-photo/i;
 
 const listDisclosedTexts = () =>
   screen.queryAllByText(DISCLOSED_TEXT_PATTERN, { includeHiddenElements: true });
