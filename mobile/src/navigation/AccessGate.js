@@ -1,6 +1,7 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { ErrorBoundary, Screen, ScrollBody } from '../components/layout';
-import { useCurrentUser } from '../hooks/account/useCurrentUser';
+import { isOnboarding, useCurrentUser } from '../hooks/account/useCurrentUser';
 import { NotFoundScreen } from '../screens/NotFoundScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
@@ -15,8 +16,13 @@ function AccessGate({ definition, children }) {
   if (!user) {
     return definition.isPublic ? children : <SignInScreen />;
   }
-  if (!user.displayName || user.roles.length === 0) {
-    return isFocused && <WelcomeScreen />;
+  if (isOnboarding(user)) {
+    // The tab bar is hidden meanwhile, so the screen must leave no room for it.
+    return (
+      <BottomTabBarHeightContext value={undefined}>
+        {isFocused && <WelcomeScreen />}
+      </BottomTabBarHeightContext>
+    );
   }
   return definition.isStaffOnly && !user.isStaff ? <NotFoundScreen /> : children;
 }

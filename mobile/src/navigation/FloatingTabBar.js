@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '../components/ui';
-import { useCurrentUser } from '../hooks/account/useCurrentUser';
+import { isOnboarding, useCurrentUser } from '../hooks/account/useCurrentUser';
 import { playSelectionHaptic } from '../platform/haptics';
 import { spacing } from '../theme';
 import { useStyles } from './FloatingTabBar.styles';
@@ -38,7 +38,12 @@ function TabButton({ definition, isActive, badgeCount = 0, onPress }) {
 /** Shows the tabs of the user's roles, and any other tab that a link has opened. */
 export function FloatingTabBar({ state, navigation, insets, badgeCountByRouteName = {} }) {
   const styles = useStyles();
-  const userRoles = useCurrentUser()?.roles ?? [];
+  const user = useCurrentUser();
+  if (isOnboarding(user)) {
+    return null;
+  }
+
+  const userRoles = user?.roles ?? [];
   const activeName = state.routeNames[state.index];
   const visibleTabs = TAB_ROUTES.filter(
     ({ name, tab }) =>

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+const RECENT_MONTH_COUNT = 6;
 const DAY_NAME_BY_OFFSET = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** `Feb 1`, with the year when it is not the current one. */
@@ -19,6 +20,11 @@ export function formatRelativeDay(date) {
   return DAY_NAME_BY_OFFSET[dayOffset] ?? formatDate(date);
 }
 
-/** The time for today, otherwise the date. */
-export const formatTimeOrDate = (date) =>
-  dayjs().isSame(date, 'day') ? formatTime(date) : formatDate(date);
+/** A past moment, briefly: the time for today, otherwise the date, without a recent one's year. */
+export function formatTimeOrDate(date) {
+  if (dayjs().isSame(date, 'day')) {
+    return formatTime(date);
+  }
+  const isRecent = dayjs().diff(date, 'month') < RECENT_MONTH_COUNT;
+  return isRecent ? dayjs(date).format('MMM D') : formatDate(date);
+}

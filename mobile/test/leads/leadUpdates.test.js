@@ -43,8 +43,8 @@ it('inserts a new reminder in time order', () => {
 });
 
 it.each([
-  [10, ['Sat 11:30 AM', 'Sat 4:00 PM', 'Sun 9:00 AM', 'Tue 9:00 AM', 'Sat 9:00 AM']],
-  [23, ['Sun 12:30 AM', 'Sun 9:00 AM', 'Tue 9:00 AM', 'Sat 9:00 AM']],
+  [10, ['11:30 AM', '4:00 PM', 'Jan 10, 9:00 AM', 'Jan 12, 9:00 AM', 'Jan 16, 9:00 AM']],
+  [23, ['Jan 10, 12:30 AM', 'Jan 10, 9:00 AM', 'Jan 12, 9:00 AM', 'Jan 16, 9:00 AM']],
 ])('offers only future reminder presets at hour=%i', (hour, expectedLabels) => {
   const presets = buildReminderPresets(new Date(2027, 0, 9, hour, 30));
 

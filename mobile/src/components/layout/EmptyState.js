@@ -41,13 +41,13 @@ const buildArchShape = (width) => ({
 });
 
 const useStyles = defineStyles(({ radius, spacing }) => ({
-  container: { paddingTop: spacing.xxxl },
-  compactContainer: { paddingTop: spacing.sm },
+  container: { paddingTop: spacing.xxxl, paddingBottom: spacing.md },
+  compactContainer: { paddingTop: spacing.md },
   arch: {
     ...buildArchShape(220),
     alignSelf: 'center',
     borderRadius: radius.lg,
     overflow: 'hidden',
   },
-  compactArch: buildArchShape(132),
+  compactArch: buildArchShape(160),
 }));

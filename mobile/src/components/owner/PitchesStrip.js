@@ -1,5 +1,6 @@
 import { RouteName } from '../../constants/routeNames';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { defineStyles } from '../../theme';
 import { formatCount, joinDetails } from '../../utils/formatText';
 import { Avatar, Column, Icon, Row, Text, Touchable } from '../ui';
@@ -8,6 +9,7 @@ import { Avatar, Column, Icon, Row, Text, Touchable } from '../ui';
 export function PitchesStrip({ property, isInset }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowWindow();
   const countText = formatCount(property.pitchCount, 'pitch', 'pitches');
   const newText = property.newPitchCount > 0 && `${property.newPitchCount} new`;
   return (
@@ -17,7 +19,7 @@ export function PitchesStrip({ property, isInset }) {
       style={[styles.strip, isInset && styles.inset]}
     >
       <Row gap="xs">
-        {property.latestPitchCohosts.map((cohost) => (
+        {property.latestPitchCohosts.slice(0, isNarrow ? 1 : undefined).map((cohost) => (
           <Avatar key={cohost.id} name={cohost.businessName} imageUrl={cohost.logoUrl} size={30} />
         ))}
       </Row>

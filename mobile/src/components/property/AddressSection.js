@@ -103,7 +103,7 @@ export function AddressSection({ form, address }) {
         form={form}
         name="title"
         label="Title"
-        placeholder="Lakeside A-frame"
+        placeholder="Such as Lakeside A-frame"
         limits={CreatePropertyLimits.title}
         autoCapitalize="words"
         nextFieldName="addressLine"

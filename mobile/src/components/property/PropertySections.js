@@ -7,9 +7,9 @@ import { buildExternalLinkProps, ListCard, ListRow, Section, StatCard, Text } fr
 export const PropertyStats = ({ property }) => (
   <StatCard
     stats={[
-      { value: property.bedrooms, label: property.bedrooms === 1 ? 'Bedroom' : 'Bedrooms' },
-      { value: property.baths, label: property.baths === 1 ? 'Bath' : 'Baths' },
-      { value: property.sleeps, label: 'Sleeps' },
+      { value: property.bedrooms, label: property.bedrooms === 1 ? 'bedroom' : 'bedrooms' },
+      { value: property.baths, label: property.baths === 1 ? 'bath' : 'baths' },
+      { value: property.sleeps, label: property.sleeps === 1 ? 'guest' : 'guests' },
     ]}
   />
 );

@@ -17,7 +17,7 @@ export function Notice({ title, message, icon = 'information-circle', tone = 'ne
       <Icon name={icon} color={foreground} />
       <Column gap="xxs" align="flex-start" isFlexible>
         {Boolean(title) && (
-          <Text weight="bold" color={foreground}>
+          <Text weight="bold" color={tone === 'neutral' ? 'text' : foreground}>
             {title}
           </Text>
         )}

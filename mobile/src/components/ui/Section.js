@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { sizes, typography } from '../../theme';
 import { Column, Row } from './Stack';
 import { Caption, Text } from './Text';
 
@@ -6,7 +8,7 @@ export function Section({ title, description, accessory, children }) {
   return (
     <Column>
       <Column gap="xxs">
-        <Row justify="space-between">
+        <Row justify="space-between" style={accessory && styles.rowWithAccessory}>
           <Text variant="title" role="heading" aria-level={2}>
             {title}
           </Text>
@@ -18,3 +20,11 @@ export function Section({ title, description, accessory, children }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // A button's touch target overlaps the gaps, so that all section titles are spaced alike.
+  rowWithAccessory: {
+    minHeight: sizes.touchTarget,
+    marginVertical: (typography.title.lineHeight - sizes.touchTarget) / 2,
+  },
+});

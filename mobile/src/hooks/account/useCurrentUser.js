@@ -24,6 +24,10 @@ export function useCurrentUser() {
   }, [storedUser, fetchedUser, queuedUpdates]);
 }
 
+/** True until a new user has chosen a name and a role. */
+export const isOnboarding = (user) =>
+  Boolean(user) && (!user.displayName || user.roles.length === 0);
+
 /** Fetches the signed-in user, and stores the result for the next offline launch. */
 export function useCurrentUserRefresh() {
   const { data: fetchedUser } = useQuery(CURRENT_USER_QUERY);

@@ -17,7 +17,7 @@ export function buildReminderPresets(now) {
 
   return [{ label: 'In an hour', time: inOneHour }, ...laterPresets].map(({ label, time }) => ({
     label,
-    timeLabel: time.format('ddd h:mm A'),
+    timeLabel: time.format(time.isSame(now, 'day') ? 'h:mm A' : 'MMM D, h:mm A'),
     date: time.toDate(),
   }));
 }

@@ -2,12 +2,13 @@ import { hasUsableData } from '../../../components/layout';
 import { Column, Row, Text, TextButton } from '../../../components/ui';
 import { RouteName } from '../../../constants/routeNames';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { preventLineBreaks } from '../../../utils/formatText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useStyles } from '../ExploreScreen.styles';
 
 export function CountLine({ results, townId }) {
   const styles = useStyles();
   const { navigate } = useAppNavigation();
+  const separator = useIsNarrowWindow() ? '\n' : ' · ';
   const { query, countText, otherSideCountText } = results;
 
   return (
@@ -16,7 +17,7 @@ export function CountLine({ results, townId }) {
         {hasUsableData(query) && (
           <Text color="textSubtle">
             <Text weight="bold">{countText}</Text>
-            {otherSideCountText && ` · ${preventLineBreaks(otherSideCountText)}`}
+            {otherSideCountText && `${separator}${otherSideCountText}`}
           </Text>
         )}
       </Column>

@@ -78,7 +78,6 @@ export function ReceivedPitchCard({ pitch, isNew, isSeeking }) {
       <Text selectable>{pitch.body}</Text>
       <YearlyCost pitch={pitch} />
       <PitchTerms pitch={pitch} includesFee={!isCohostListed} />
-      {isCohostListed && <SenderProfile cohost={cohost} />}
       <Column gap="sm">
         <Button
           label="Open chat"
@@ -95,6 +94,7 @@ export function ReceivedPitchCard({ pitch, isNew, isSeeking }) {
           isAcceptDisabled={!isSeeking}
         />
       </Column>
+      {isCohostListed && <SenderProfile cohost={cohost} />}
     </Card>
   );
 }

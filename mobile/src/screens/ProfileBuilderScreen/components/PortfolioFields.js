@@ -39,7 +39,7 @@ function PortfolioItemCard({ form, index, photoId, onRemove }) {
         name={titleFieldName}
         label="Title"
         aria-label={`Title of photo ${index + 1}`}
-        placeholder="Lakefront chalet"
+        placeholder="Such as Lakefront chalet"
         limits={UpdatePortfolioItemLimits.title}
         nextFieldName={noteFieldName}
       />

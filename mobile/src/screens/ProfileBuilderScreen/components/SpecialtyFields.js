@@ -32,7 +32,7 @@ export function SpecialtyFields({ form }) {
         form={form}
         name="newSpecialty"
         label="Add your own"
-        placeholder="Lakefront docks"
+        placeholder="Such as lakefront docks"
         limits={UpdateProfileLimits.specialties}
         enterKeyHint="done"
         onSubmitEditing={addTypedSpecialty}

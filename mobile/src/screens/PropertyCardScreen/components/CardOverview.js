@@ -51,8 +51,8 @@ export function CardOverview({ card, isQuoteRequested }) {
       )}
       <StatCard
         stats={[
-          { value: card.revenueBand ?? MISSING_BAND, label: 'Revenue a year' },
-          { value: card.occupancyBand ?? MISSING_BAND, label: 'Occupancy' },
+          { value: card.revenueBand ?? MISSING_BAND, label: 'revenue a year' },
+          { value: card.occupancyBand ?? MISSING_BAND, label: 'booked' },
         ]}
       />
       {(listingUrl || card.isRevealed) && (
