@@ -27,6 +27,9 @@ export const typography = {
   label: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
 };
 
+/** The most that the system's text size enlarges any text. */
+export const MAX_FONT_SCALE = 2;
+
 export const shadows = {
   raised: '0 1px 3px rgba(12, 18, 16, 0.16)',
   floating: '0 8px 24px rgba(12, 18, 16, 0.14)',

@@ -2,7 +2,7 @@ import { use, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { IsInSheetContext } from '../../context/IsInSheetContext';
 import { SheetTextInput } from '../../platform/SheetTextInput';
-import { useTheme } from '../../theme';
+import { MAX_FONT_SCALE, useTheme } from '../../theme';
 import { useFieldStyles } from './fieldStyles';
 
 /** An outlined TextInput, with optional `leading` and `trailing` elements. */
@@ -24,6 +24,7 @@ export function TextBox({ label, leading, trailing, isInvalid, onBlur, style, ..
         aria-label={label}
         placeholderTextColor={colors.textSubtle}
         cursorColor={colors.brand}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={[styles.input, inputProps.multiline && styles.multilineInput, style]}

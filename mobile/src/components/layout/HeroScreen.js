@@ -56,7 +56,12 @@ export function HeroScreen({ title, palette, actions, query, footer, children })
         <Animated.View style={[styles.barBackground, backgroundOpacity]} />
         <Row gap="sm">
           <BackButton variant="outlined" />
-          <Text variant="heading" numberOfLines={1} style={styles.title}>
+          <Text
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
             {isTitleVisible && title}
           </Text>
           {actions}

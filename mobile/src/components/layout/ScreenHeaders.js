@@ -22,7 +22,13 @@ export function StackHeader({ title, action, isModal }) {
       <View style={styles.side}>
         <BackButton isModal={isModal} />
       </View>
-      <Text variant="heading" role="heading" align="center" numberOfLines={1}>
+      <Text
+        variant="heading"
+        role="heading"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+      >
         {title}
       </Text>
       <View style={[styles.side, styles.endSide]}>{action}</View>

@@ -30,7 +30,8 @@ function ReminderTimePicker({ onSelect }) {
             key={label}
             label={`${label}, ${timeLabel}`}
             title={label}
-            trailing={<Caption>{timeLabel}</Caption>}
+            detail={<Caption>{timeLabel}</Caption>}
+            trailing={null}
             onPress={() => onSelect(date)}
           />
         ))}

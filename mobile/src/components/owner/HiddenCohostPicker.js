@@ -53,7 +53,8 @@ function SearchResults({ query, settings, onChange, onSelect }) {
         title={cohost.businessName}
         subtitle={formatTownSummary(cohost.townIds)}
         leading={<Avatar name={cohost.businessName} imageUrl={cohost.logoUrl} size={44} />}
-        trailing={isHidden ? <Badge label="Hidden" icon="eye-off" tone="private" /> : null}
+        detail={isHidden && <Badge label="Hidden" icon="eye-off" tone="private" />}
+        trailing={null}
         onPress={isHidden ? undefined : () => onSelect(cohost)}
       />
     );

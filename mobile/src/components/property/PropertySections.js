@@ -17,7 +17,7 @@ export const PropertyStats = ({ property }) => (
 const FactRow = ({ title, value, formatValue }) => (
   <ListRow
     title={title}
-    trailing={<Text color="textSubtle">{value === null ? 'Not shared' : formatValue(value)}</Text>}
+    detail={<Text color="textSubtle">{value === null ? 'Not shared' : formatValue(value)}</Text>}
   />
 );
 

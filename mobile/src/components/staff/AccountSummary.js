@@ -10,11 +10,15 @@ export function AccountSummary({ label, account: { name, email, phone } }) {
         {label} <Text weight="bold">{name}</Text>
       </Text>
       <Row gap="sm" isWrapping style={styles.contactDetails}>
-        {Boolean(email) && <Caption selectable>{email}</Caption>}
+        {Boolean(email) && (
+          <Caption selectable style={styles.email}>
+            {email}
+          </Caption>
+        )}
         {Boolean(phone) && <Caption selectable>{formatPhoneNumber(phone)}</Caption>}
       </Row>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ contactDetails: { rowGap: 0 } });
+const styles = StyleSheet.create({ contactDetails: { rowGap: 0 }, email: { maxWidth: '100%' } });

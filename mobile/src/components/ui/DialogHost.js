@@ -31,17 +31,14 @@ export function DialogHost() {
       onRequestClose={() => closeDialog(false)}
     >
       <View style={styles.backdrop}>
-        <ScrollView
-          testID="dialog"
-          bounces={false}
-          style={styles.dialog}
-          contentContainerStyle={styles.content}
-        >
-          <Text variant="title" role="heading" aria-level={2}>
-            {title}
-          </Text>
-          {Boolean(message) && <Text color="textSubtle">{message}</Text>}
-          {bulletPoints && <BulletList items={bulletPoints} />}
+        <View testID="dialog" style={styles.dialog}>
+          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+            <Text variant="title" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {Boolean(message) && <Text color="textSubtle">{message}</Text>}
+            {bulletPoints && <BulletList items={bulletPoints} />}
+          </ScrollView>
           <Column gap="sm" style={styles.actions}>
             <Button
               label={confirmLabel}
@@ -50,7 +47,7 @@ export function DialogHost() {
             />
             <Button label={cancelLabel} variant="secondary" onPress={() => closeDialog(false)} />
           </Column>
-        </ScrollView>
+        </View>
       </View>
     </Modal>
   );
@@ -65,7 +62,6 @@ const useStyles = defineStyles(({ colors, radius, spacing }) => ({
     backgroundColor: colors.backdrop,
   },
   dialog: {
-    flexGrow: 0,
     width: '100%',
     maxWidth: 380,
     maxHeight: '90%',
@@ -74,6 +70,6 @@ const useStyles = defineStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, padding: spacing.xxl },
-  actions: { marginTop: spacing.sm },
+  content: { gap: spacing.md, padding: spacing.xxl, paddingBottom: spacing.sm },
+  actions: { padding: spacing.xxl, paddingTop: spacing.md },
 }));

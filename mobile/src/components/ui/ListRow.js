@@ -1,19 +1,22 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { defineStyles } from '../../theme';
 import { Card, Divider } from './Card';
 import { Icon } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
  * A line of a menu or settings list. With `onPress` it is a button that ends in a chevron,
- * unless `trailing` replaces the chevron; pass null for nothing.
+ * unless `trailing` replaces the chevron; pass null for nothing. `detail` is a text or a badge
+ * at the end of the line, or below the title when the text is large.
  */
 export function ListRow({
   title,
   subtitle,
+  detail,
   icon,
   leading,
   trailing,
@@ -22,6 +25,7 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
@@ -30,7 +34,9 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && <Caption>{subtitle}</Caption>}
+        {isLargeText && <Row>{detail}</Row>}
       </Column>
+      {!isLargeText && detail}
       {trailing}
     </>
   );

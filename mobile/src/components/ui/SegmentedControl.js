@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { playSelectionHaptic } from '../../platform/haptics';
 import { defineStyles } from '../../theme';
 import { Text } from './Text';
@@ -7,6 +8,7 @@ import { Touchable } from './Touchable';
 /** @param {{ label: string, options: { value: any, label: string }[], value: any }} props */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   function selectOption(option) {
     playSelectionHaptic();
@@ -14,7 +16,11 @@ export function SegmentedControl({ label, options, value, onChange }) {
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, !isLargeText && styles.horizontalTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -24,7 +30,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             label={option.label}
             aria-checked={isSelected}
             onPress={() => selectOption(option)}
-            style={styles.segment}
+            style={[styles.segment, !isLargeText && styles.horizontalSegment]}
           >
             <View style={[styles.face, isSelected && styles.selectedFace]}>
               <Text
@@ -44,8 +50,10 @@ export function SegmentedControl({ label, options, value, onChange }) {
 }
 
 const useStyles = defineStyles(({ colors, radius, shadows, sizes, spacing }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.surfaceSunken },
-  segment: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
+  track: { borderRadius: radius.md, backgroundColor: colors.surfaceSunken },
+  horizontalTrack: { flexDirection: 'row' },
+  segment: { minHeight: sizes.touchTarget, padding: 3 },
+  horizontalSegment: { flex: 1 },
   face: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radius.md - 3 },
   selectedFace: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.raised },
   label: { fontSize: 14, lineHeight: 18 },

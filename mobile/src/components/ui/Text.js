@@ -1,5 +1,8 @@
 import { Text as NativeText } from 'react-native';
-import { fonts, typography, useTheme } from '../../theme';
+import { fonts, MAX_FONT_SCALE, typography, useTheme } from '../../theme';
+
+// Large headings grow less, so that they stay in order of size and long words still fit.
+const MAX_SCALE_BY_VARIANT = { display: 1.4, title: 1.7 };
 
 /**
  * @param {object} props
@@ -11,7 +14,7 @@ export function Text({ variant = 'body', color = 'text', weight, align, style, .
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? 1.4 : 2}
+      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },

@@ -11,6 +11,7 @@ export const useStyles = defineStyles(({ colors, radius, sizes, spacing }) => ({
   edgeButton: { margin: -spacing.sm },
   rowCard: { gap: 0, paddingVertical: spacing.xs },
   selectedCard: { borderColor: colors.brand },
+  fullWidth: { width: '100%' },
   townChips: { paddingBottom: spacing.sm },
   headerAction: { paddingRight: spacing.sm },
   inertFields: { pointerEvents: 'none' },

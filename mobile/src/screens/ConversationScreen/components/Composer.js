@@ -1,7 +1,7 @@
 import { TextInput } from 'react-native';
 import { Caption, IconButton, Row } from '../../../components/ui';
 import { useMessageDraft } from '../../../hooks/conversation/useMessageDraft';
-import { useTheme } from '../../../theme';
+import { MAX_FONT_SCALE, useTheme } from '../../../theme';
 import { useStyles } from '../ConversationScreen.styles';
 
 /** The only subscriber to the draft, so typing renders nothing else. */
@@ -23,6 +23,7 @@ export function Composer({ conversationId, recipientName }) {
           placeholder="Message"
           placeholderTextColor={colors.textSubtle}
           cursorColor={colors.brand}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           multiline
           value={draft.text}
           onChangeText={draft.setText}

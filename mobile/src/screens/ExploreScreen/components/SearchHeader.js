@@ -2,6 +2,7 @@ import { LocationPicker } from '../../../components/region/LocationPicker';
 import { Card, ChipGroup, Column, Row, SegmentedControl, Text } from '../../../components/ui';
 import { SERVICE_OPTIONS, toOptions } from '../../../constants/labels';
 import { ResultType } from '../../../hooks/discovery/useSearchResults';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import {
   SearchTarget,
   setSearchLocation,
@@ -19,12 +20,13 @@ const TARGET_OPTIONS = toOptions({
 });
 
 const HEADLINE_BY_TARGET = {
-  [SearchTarget.COHOSTS]: 'Find a local co-host\nin the Poconos',
-  [SearchTarget.OWNERS]: 'Find local owners\nin the Poconos',
+  [SearchTarget.COHOSTS]: 'Find a local co-host',
+  [SearchTarget.OWNERS]: 'Find local owners',
 };
 
 export function SearchHeader({ results }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { target, location, filters } = useSearchStore();
   const isFilterable = results.type !== ResultType.OWNER_COUNT;
 
@@ -32,6 +34,7 @@ export function SearchHeader({ results }) {
     <>
       <Text variant="display" role="heading">
         {HEADLINE_BY_TARGET[target]}
+        {isLargeText ? ' ' : '\n'}in the Poconos
       </Text>
       <Card style={styles.searchCard}>
         <SegmentedControl

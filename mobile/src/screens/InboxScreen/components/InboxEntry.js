@@ -1,5 +1,6 @@
 import { OtherPartyAvatar } from '../../../components/conversation/OtherPartyAvatar';
 import { Badge, Caption, Card, Column, CountBadge, Row, Text } from '../../../components/ui';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { formatMessagePreview } from '../../../utils/conversation/formatConversation';
 import { formatTimeOrDate } from '../../../utils/formatDate';
 
@@ -14,6 +15,8 @@ function getStatusBadge({ pendingItems, isReadOnly }) {
 }
 
 export function InboxEntry({ conversation, onPress }) {
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 2 : 1;
   const { otherParty, propertyLabel, lastMessageAt, unreadCount } = conversation;
   const isUnread = unreadCount > 0;
   const preview = formatMessagePreview(conversation);
@@ -31,11 +34,11 @@ export function InboxEntry({ conversation, onPress }) {
   return (
     <Card label={label.filter(Boolean).join(', ')} onPress={onPress}>
       <Row>
-        <OtherPartyAvatar conversation={conversation} />
+        {!isLargeText && <OtherPartyAvatar conversation={conversation} />}
         <Column gap="xxs" isFlexible>
           <Row gap="sm">
             <Column isFlexible>
-              <Text variant="heading" numberOfLines={1}>
+              <Text variant="heading" numberOfLines={lineCount}>
                 {otherParty.name}
               </Text>
             </Column>
@@ -43,13 +46,13 @@ export function InboxEntry({ conversation, onPress }) {
               {timeText}
             </Caption>
           </Row>
-          <Caption numberOfLines={1}>{propertyLabel}</Caption>
+          <Caption numberOfLines={lineCount}>{propertyLabel}</Caption>
           <Row gap="sm">
             <Column isFlexible>
               <Text
                 color={isUnread ? 'text' : 'textSubtle'}
                 weight={isUnread ? 'semibold' : 'medium'}
-                numberOfLines={1}
+                numberOfLines={lineCount}
               >
                 {preview}
               </Text>

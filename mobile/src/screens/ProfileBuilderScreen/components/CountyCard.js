@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card, ChipGroup, Column, Icon, ListRow, Row, TextButton } from '../../../components/ui';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { playSelectionHaptic } from '../../../platform/haptics';
 import { summarizeCountySelection } from '../../../utils/profile/townOptions';
 import { useStyles } from '../ProfileBuilderScreen.styles';
@@ -8,6 +9,7 @@ import { useStyles } from '../ProfileBuilderScreen.styles';
 /** One county's towns. `value` holds the selected town ids of every county. */
 export function CountyCard({ label, options, value, onChange }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   const townIds = options.map((option) => option.value);
   const selectedIds = value.filter((townId) => townIds.includes(townId));
@@ -25,8 +27,8 @@ export function CountyCard({ label, options, value, onChange }) {
 
   return (
     <Card style={[styles.rowCard, selectedIds.length > 0 && styles.selectedCard]}>
-      <Row>
-        <Column isFlexible>
+      <Row gap={isLargeText ? 'none' : 'md'} isWrapping={isLargeText} justify="flex-end">
+        <Column isFlexible={!isLargeText} style={isLargeText && styles.fullWidth}>
           <ListRow
             title={label}
             subtitle={summarizeCountySelection(selectedIds, townIds.length)}

@@ -20,7 +20,7 @@ export function NeededServices({ services }) {
               key={value}
               title={label}
               icon={icon}
-              trailing={offeredServices && renderMatch(value)}
+              detail={offeredServices && renderMatch(value)}
             />
           ),
         )}
