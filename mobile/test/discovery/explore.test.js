@@ -41,6 +41,15 @@ describe('searching for co-hosts', () => {
     expect(screen.queryByText('Blue Mountain')).toBeNull();
   });
 
+  it('leads an owner to the property editor while the region has no co-hosts', async () => {
+    api.respond(COHOSTS_ROUTE, buildCohostPage([]));
+    await launchApp({ user: buildOwner() });
+
+    await pressButton('Add a property');
+
+    expect(screen.getByRole('heading', { name: 'New property' })).toBeOnTheScreen();
+  });
+
   it('filters by every selected service chip', async () => {
     respondWithFilter(({ services }) => services.join() === 'cleaning,guest_comms');
     await launchApp();

@@ -87,6 +87,13 @@ describe('sign-in by e-mail code', () => {
     expect(screen.getByRole('alert', { name: 'Check this address.' })).toBeOnTheScreen();
   });
 
+  it('hides the tabs until a new account has a name and a role', async () => {
+    await launchApp({ user: buildOwner({ displayName: null, roles: [] }) });
+
+    expect(screen.getByLabelText('Your name')).toBeOnTheScreen();
+    expect(screen.queryByRole('tab')).toBeNull();
+  });
+
   it('saves the name and roles of a new account', async () => {
     const user = buildOwner({ displayName: null, roles: [] });
     acceptCodeFor(user);

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { defineStyles, useTheme } from '../../theme';
 import { LakeScene } from '../illustrations/LakeScene';
 import { Button, Column, Text } from '../ui';
@@ -10,16 +11,17 @@ import { Button, Column, Text } from '../ui';
 export function EmptyState({ subject, title, message, action, secondaryAction, isCompact }) {
   const styles = useStyles();
   const { isDark } = useTheme();
+  const compactArch = useIsNarrowWindow() ? styles.smallArch : styles.mediumArch;
   return (
     <Column gap="xl" style={isCompact ? styles.compactContainer : styles.container}>
-      <View style={[styles.arch, isCompact && styles.compactArch]}>
+      <View style={[styles.arch, isCompact && compactArch]}>
         <LakeScene palette={isDark ? 'dusk' : 'day'} subject={subject} isCloseUp />
       </View>
       <Column gap="sm">
         <Text variant="title" role="heading" aria-level={2} align="center">
           {title}
         </Text>
-        <Text color="textSubtle" align="center">
+        <Text color="textSubtle" align="center" style={styles.message}>
           {message}
         </Text>
       </Column>
@@ -49,5 +51,7 @@ const useStyles = defineStyles(({ radius, spacing }) => ({
     borderRadius: radius.lg,
     overflow: 'hidden',
   },
-  compactArch: buildArchShape(160),
+  mediumArch: buildArchShape(160),
+  smallArch: buildArchShape(88),
+  message: { alignSelf: 'center', maxWidth: 310 },
 }));

@@ -32,7 +32,11 @@ export function DialogHost() {
     >
       <View style={styles.backdrop}>
         <View testID="dialog" style={styles.dialog}>
-          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            bounces={false}
+            style={styles.scroller}
+            contentContainerStyle={styles.content}
+          >
             <Text variant="title" role="heading" aria-level={2}>
               {title}
             </Text>
@@ -70,6 +74,7 @@ const useStyles = defineStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  scroller: { flexGrow: 0 },
   content: { gap: spacing.md, padding: spacing.xxl, paddingBottom: spacing.sm },
   actions: { padding: spacing.xxl, paddingTop: spacing.md },
 }));

@@ -1,6 +1,10 @@
 import { ApprovalRequiredState } from '../../../components/cohost/ApprovalRequiredState';
 import { EmptyState } from '../../../components/layout';
+import { RouteName } from '../../../constants/routeNames';
+import { Role } from '../../../generated/api-enums';
+import { useCurrentUser } from '../../../hooks/account/useCurrentUser';
 import { ResultType } from '../../../hooks/discovery/useSearchResults';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { clearSearchFilters, setSearchLocation, useSearchStore } from '../../../stores/searchStore';
 import { formatCounty, getTown } from '../../../utils/region/regionData';
 
@@ -16,6 +20,8 @@ function buildWiderSearchAction({ townId, county }) {
 }
 
 export function NoResults({ results }) {
+  const navigation = useAppNavigation();
+  const user = useCurrentUser();
   const location = useSearchStore((state) => state.location);
   if (results.type === ResultType.OWNER_COUNT) {
     return <ApprovalRequiredState isCompact />;
@@ -27,14 +33,26 @@ export function NoResults({ results }) {
     buildWiderSearchAction(location),
     isFiltered && { label: 'Clear filters', onPress: clearSearchFilters },
   ].filter(Boolean);
+  const canAddProperty =
+    results.type !== ResultType.CARDS && (!user || user.roles.includes(Role.OWNER));
+  const emptyRegionContent = canAddProperty
+    ? {
+        message: 'Add your property now, and co-hosts can pitch you as they join.',
+        action: {
+          label: 'Add a property',
+          onPress: () => navigation.navigate(RouteName.PROPERTY_EDITOR),
+        },
+      }
+    : { message: 'Please check back soon.' };
+  const content = action
+    ? { message: 'A wider search may find someone.', action, secondaryAction }
+    : emptyRegionContent;
 
   return (
     <EmptyState
       subject="signpost"
       title={isFiltered ? `No ${noun} match` : `No ${noun} here yet`}
-      message={action ? 'A wider search may find someone.' : 'Please check back soon.'}
-      action={action}
-      secondaryAction={secondaryAction}
+      {...content}
       isCompact
     />
   );
