@@ -5,6 +5,8 @@ import { randomUUID } from 'node:crypto';
 import { test } from '@playwright/test';
 import { createApiClient } from '../support/api-client';
 import { buildLaunchOptions } from '../support/chromium';
+import { buildStorageState } from '../support/fixtures';
+import { API_ORIGIN } from '../support/origins';
 import { interceptRequests } from './api-interceptor';
 import { resolvePath } from './demo-ids';
 import { SCREENS } from './screens';
@@ -18,9 +20,10 @@ const deployment = JSON.parse(process.env.DEMO_DEPLOYMENT);
 async function signIn(page, login) {
   const credentials = { provider: 'apple', identityToken: login, nonce: randomUUID() };
   const session = await createApiClient(deployment).post('/auth/platform', credentials);
-  await page.addInitScript(
-    (sessionJson) => localStorage.setItem('pinekey.session', sessionJson),
-    JSON.stringify(session),
+  await page.context().setStorageState(buildStorageState(session));
+  // An unread notification would cover the first screen that this login opens.
+  await page.route(`${API_ORIGIN}/notifications?*`, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
   );
 }
 

@@ -6,7 +6,7 @@ import { runWithDeployment } from './deployment';
 import { createFactory } from './factory';
 import { WEB_ORIGIN } from './origins';
 
-function buildStorageState(session) {
+export function buildStorageState(session) {
   const localStorage = [{ name: 'pinekey.session', value: JSON.stringify(session) }];
   return { cookies: [], origins: [{ origin: WEB_ORIGIN, localStorage }] };
 }

@@ -1,4 +1,5 @@
 // Each function returns a step: an action on the page that leads to the screen to capture.
+import { chooseFile } from '../../support/user-actions';
 
 const clickRole = (role, name) => (page) => page.getByRole(role, { name }).first().click();
 
@@ -8,12 +9,12 @@ export const selectOption = (name) => clickRole('radio', name);
 
 export const fillField = (name, text) => (page) => page.getByRole('textbox', { name }).fill(text);
 
-export const uploadCsv = (lines) => async (page) => {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton('Choose a CSV file')(page);
-  const file = { name: 'import.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
-  await (await fileChooser).setFiles(file);
-};
+export const uploadCsv = (lines) => (page) =>
+  chooseFile(page, 'Choose a CSV file', {
+    name: 'import.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\n')),
+  });
 
 export const waitForText = (text) => (page) => page.getByText(text).first().waitFor();
 
