@@ -47,6 +47,18 @@ test('the back button retraces the visited tabs', async ({ factory, openPage }) 
   await expect(page).toHaveURL('/properties');
 });
 
+test('the back button closes the sheet of the screen that it leaves', async ({ openPage }) => {
+  const page = await openPage('/account');
+  await openTab(page, 'Explore');
+  await pressButton(page, 'Filters');
+  await getControl(page, 'switch', 'Insured').check();
+
+  await page.goBack();
+
+  await expect(page).toHaveURL('/account');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('an unknown URL leads back into the app', async ({ openPage }) => {
   const page = await openPage('/no/such/page');
 
