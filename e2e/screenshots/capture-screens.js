@@ -42,6 +42,7 @@ async function saveFullHeight(page, saveScreenshot) {
       height: Math.min(height + overflowHeight, MAX_FULL_HEIGHT),
     });
     await saveScreenshot('full');
+    await page.setViewportSize({ width, height });
   }
 }
 
@@ -51,13 +52,13 @@ async function saveContentVariants(page, saveScreenshot) {
   await page.emulateMedia({ colorScheme: 'dark' });
   await saveScreenshot('dark');
   await page.emulateMedia({ colorScheme: 'light' });
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await saveScreenshot('narrow');
+  await page.setViewportSize(viewport);
   // A sheet closes when its window shrinks back from full height.
   if ((await page.getByRole('dialog').count()) === 0) {
     await saveFullHeight(page, saveScreenshot);
   }
-  await page.setViewportSize(NARROW_VIEWPORT);
-  await saveScreenshot('narrow');
-  await page.setViewportSize(viewport);
   await page.context().setOffline(true);
   await saveScreenshot('offline');
 }

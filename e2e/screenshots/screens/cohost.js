@@ -1,8 +1,14 @@
-import { pressButton, selectOption } from './steps';
+import { fillField, pressButton, selectOption, waitForRole } from './steps';
 
 const PITCH = '/pitches/new?propertyId={Creekside Cottage}';
 const PROFILE = '/account/cohost-profile';
 const CONVERSATION = '/conversations/{Boulder Bay Chalet with Laurel Ridge Hosts}';
+const PITCH_WITH_PHONE = [
+  'Hi Tom,',
+  'We look after nine homes near Blakeslee, and would be glad to take on cleaning for yours.',
+  'Our fee is 18% of booking revenue, and we can start right away.',
+  'Call me at 570-555-0142 any evening after six or on weekends.',
+].join('\n\n');
 const showNextStep = pressButton('Continue');
 
 export const COHOST_SCREENS = {
@@ -22,6 +28,16 @@ export const COHOST_SCREENS = {
   'pitch-2-services': { path: PITCH, request: '/leads/{Creekside Cottage}' },
   'pitch-3-terms': { path: PITCH, steps: [showNextStep] },
   'pitch-4-text': { path: PITCH, steps: [showNextStep, showNextStep] },
+  'pitch-refused': {
+    path: PITCH,
+    steps: [
+      showNextStep,
+      showNextStep,
+      fillField('Your pitch', PITCH_WITH_PHONE),
+      pressButton('Send pitch'),
+      waitForRole('alert'),
+    ],
+  },
   inbox: { path: '/inbox', list: '/conversations' },
   conversation: { path: CONVERSATION },
   'conversation-quote': { path: '/conversations/{Slopeside Townhouse with Laurel Ridge Hosts}' },

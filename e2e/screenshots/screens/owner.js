@@ -1,4 +1,4 @@
-import { fillField, pressButton, selectOption } from './steps';
+import { fillField, pressButton, selectOption, waitForRole } from './steps';
 
 const COHOST = '/cohosts/{Blue Mountain Stays}';
 const PROPERTY = '/properties/{Lakeside A-frame}';
@@ -6,6 +6,8 @@ const DRAFT = '/properties/{Snowdrift Chalet}';
 const PRIVATE_PROPERTY = '/properties/{Hemlock Lodge}';
 const CONVERSATION = '/conversations/{Lakeside A-frame with Laurel Ridge Hosts}';
 const PRIVATE_CONVERSATION = '/conversations/{Hemlock Lodge with Laurel Ridge Hosts}';
+const BRIEF_WITH_PHONE =
+  'We live two hours away and need a hand, so call 570-555-0142 any evening after six or on weekends.';
 const searchAddress = fillField('Search by address', 'Rd');
 
 export const OWNER_SCREENS = {
@@ -15,6 +17,10 @@ export const OWNER_SCREENS = {
   'property-private': { login: 'private-owner', path: PRIVATE_PROPERTY },
   'property-new': { path: '/property-editor' },
   'property-edit': { path: '/property-editor/{Lakeside A-frame}', request: PROPERTY },
+  'property-refused': {
+    path: '/property-editor/{Lakeside A-frame}',
+    steps: [fillField('Brief', BRIEF_WITH_PHONE), pressButton('Save'), waitForRole('alert')],
+  },
   photos: { path: `${PROPERTY}/photos`, request: PROPERTY },
   privacy: {
     login: 'private-owner',

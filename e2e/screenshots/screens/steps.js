@@ -18,6 +18,8 @@ export const uploadCsv = (lines) => (page) =>
 
 export const waitForText = (text) => (page) => page.getByText(text).first().waitFor();
 
+export const waitForRole = (role) => (page) => page.getByRole(role).first().waitFor();
+
 export const openPath = (path) => (page) => page.goto(path);
 
 export const disconnectNetwork = () => (page) => page.context().setOffline(true);

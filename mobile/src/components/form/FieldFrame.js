@@ -1,5 +1,11 @@
 import { Caption, Column, Row, Text } from '../ui';
 
+export const FieldError = ({ message }) => (
+  <Caption color="danger" weight="semibold" role="alert">
+    {message}
+  </Caption>
+);
+
 /** The label above a control, and the hint or error below it. */
 export function FieldFrame({ label, isOptional, hint, errorMessage, counterText, children }) {
   const footnote = errorMessage ?? hint;
@@ -15,13 +21,7 @@ export function FieldFrame({ label, isOptional, hint, errorMessage, counterText,
       {Boolean(footnote || counterText) && (
         <Row align="flex-start">
           <Column isFlexible>
-            {errorMessage ? (
-              <Caption color="danger" weight="semibold" role="alert">
-                {errorMessage}
-              </Caption>
-            ) : (
-              <Caption>{hint}</Caption>
-            )}
+            {errorMessage ? <FieldError message={errorMessage} /> : <Caption>{hint}</Caption>}
           </Column>
           {Boolean(counterText) && <Caption>{counterText}</Caption>}
         </Row>

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { validateText } from '../../utils/form/fieldRules';
 import { formatNumber } from '../../utils/formatText';
-import { FieldFrame } from './FieldFrame';
+import { FieldError, FieldFrame } from './FieldFrame';
 import { MarkedQuote } from './MarkedQuote';
 import { buildReturnKeyProps } from './returnKeyProps';
 import { TextBox } from './TextBox';
@@ -33,6 +33,7 @@ export function TextField({
   });
   const text = field.value ?? '';
   const { message, markedTexts } = fieldState.error ?? {};
+  const hasMarkedText = markedTexts?.length > 0;
   const hasCounter = inputProps.multiline && limits?.maxLength;
 
   return (
@@ -40,11 +41,18 @@ export function TextField({
       label={label}
       isOptional={isOptional}
       hint={hint}
-      errorMessage={message}
+      errorMessage={hasMarkedText ? undefined : message}
       counterText={
         hasCounter && `${formatNumber([...text].length)} / ${formatNumber(limits.maxLength)}`
       }
     >
+      {/* Below a tall box, the keyboard or the footer would cover the explanation. */}
+      {hasMarkedText && (
+        <>
+          <FieldError message={message} />
+          <MarkedQuote text={text} markedTexts={markedTexts} />
+        </>
+      )}
       <TextBox
         ref={field.ref}
         label={label}
@@ -55,7 +63,6 @@ export function TextField({
         {...buildReturnKeyProps(form, nextFieldName)}
         {...inputProps}
       />
-      {markedTexts?.length > 0 && <MarkedQuote text={text} markedTexts={markedTexts} />}
     </FieldFrame>
   );
 }
