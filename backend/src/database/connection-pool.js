@@ -1,5 +1,6 @@
 import { Logger } from '@nestjs/common';
 import pg from 'pg';
+import { parse as parseArray } from 'postgres-array';
 import { DatabaseUnavailableException } from '../common/errors/api-exceptions';
 
 export const APPLICATION_ROLE = 'pinekey_app';
@@ -19,6 +20,8 @@ const IDLE_TIMEOUT_MS = 5 * 60_000;
 const KEEPALIVE_DELAY_MS = 10_000;
 // Connection exception, transaction rollback, insufficient resources, operator intervention.
 const TRANSIENT_SQLSTATE_CLASSES = ['08', '40', '53', '57'];
+const TEXT_ARRAY_OID = 1009;
+const UUID_ARRAY_OID = 2951;
 
 const logger = new Logger('ConnectionPool');
 
@@ -27,6 +30,9 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.DATE, String);
+// pg depends on an older, slower version of this parser.
+types.setTypeParser(TEXT_ARRAY_OID, parseArray);
+types.setTypeParser(UUID_ARRAY_OID, parseArray);
 
 export function createPool(poolOptions) {
   const pool = new pg.Pool({
