@@ -1,4 +1,4 @@
-import { testContext } from '../support/test-server';
+import openApiDocument from '../../../openapi/openapi.json';
 import { sendUnvalidatedGet } from './unvalidated-request';
 
 const PATH_PARAMETER_PATTERN = /\{(\w+)\}/;
@@ -22,9 +22,7 @@ function expandPath(path, parameters, pathValues) {
  */
 export async function requestEveryGetRoute(viewer, { pathValues, searchText }) {
   const results = [];
-  const pathEntries = Object.entries(testContext.openApiDocument.paths).filter(
-    ([, { get }]) => get,
-  );
+  const pathEntries = Object.entries(openApiDocument.paths).filter(([, { get }]) => get);
   for (const [pathTemplate, { get: operation }] of pathEntries) {
     const query = Object.fromEntries(
       operation.parameters

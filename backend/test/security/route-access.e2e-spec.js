@@ -1,3 +1,4 @@
+import { createOpenApiDocument } from '../../src/common/http/openapi-document';
 import { randomUUID } from 'node:crypto';
 import { createApprovedCohost } from '../factories';
 import { createApiClient } from '../support/api-client';
@@ -25,9 +26,10 @@ const sendEmptyRequest = (account, { method, path }) =>
 
 describe('openapi.json', () => {
   it('lists every route of the server', () => {
-    const serverRoutes = Object.entries(testContext.openApiDocument.paths).flatMap(
-      ([path, pathItem]) =>
-        Object.keys(pathItem).map((method) => `${method.toUpperCase()} ${path}`),
+    const serverRoutes = Object.entries(
+      createOpenApiDocument(testContext.server.app).paths,
+    ).flatMap(([path, pathItem]) =>
+      Object.keys(pathItem).map((method) => `${method.toUpperCase()} ${path}`),
     );
 
     expect(listRoutes(OPERATIONS)).toEqual(serverRoutes.sort());

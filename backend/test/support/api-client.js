@@ -1,4 +1,5 @@
 import supertest from 'supertest';
+import { assertMatchesOpenApi } from './openapi-contract';
 import { TEST_PUBLIC_URL, testContext } from './test-server';
 
 const METHODS = ['get', 'post', 'put', 'patch', 'delete'];
@@ -8,7 +9,7 @@ function assertValidResponse(response) {
     throw new Error(`The server answered 500. Log:\n${testContext.logLines.slice(-2).join('')}`);
   }
   if (response.type === 'application/json') {
-    expect(response).toSatisfyApiSpec();
+    assertMatchesOpenApi(response);
   }
 }
 

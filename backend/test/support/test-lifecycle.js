@@ -1,12 +1,9 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import jestOpenApi from 'jest-openapi';
-import { createOpenApiDocument } from '../../src/common/http/openapi-document';
 import { closeTestDatabase, createTestDatabase, resetTestDatabase } from './database';
 import { startSmtpServer } from './smtp-server';
 import { closeSockets } from './socket-client';
-import { createStrictDocument } from './strict-openapi';
 import { startTestServer, testContext } from './test-server';
 
 const deleteStoredFiles = () => rm(testContext.storageDirectory, { recursive: true, force: true });
@@ -16,8 +13,6 @@ beforeAll(async () => {
   testContext.smtpServer = await startSmtpServer();
   testContext.storageDirectory = await mkdtemp(path.join(tmpdir(), 'pinekey-test-'));
   testContext.server = await startTestServer();
-  testContext.openApiDocument = createOpenApiDocument(testContext.server.app);
-  jestOpenApi(createStrictDocument(testContext.openApiDocument));
 });
 
 afterEach(async () => {

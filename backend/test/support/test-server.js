@@ -9,7 +9,7 @@ export const TEST_PUBLIC_URL = 'http://127.0.0.1';
  * What test-lifecycle.js starts for each test file.
  *
  * @type {{ server: { app: object, url: string }, smtpServer: object, storageDirectory: string,
- *   openApiDocument: object, logLines: string[] }}
+ *   logLines: string[] }}
  */
 export const testContext = { logLines: [] };
 
