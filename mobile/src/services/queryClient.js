@@ -18,5 +18,11 @@ export const MEMORY_ONLY = { gcTime: 0, meta: { isMemoryOnly: true } };
 /** For a query whose photos are not cached: a signed photo URL expires after five minutes. */
 export const PHOTO_URL_REFETCH_INTERVAL_MS = 4 * 60_000;
 
+const isFirstLoad = (query) => query.state.data === undefined && !query.isStatic();
+
 /** Refetches what is on screen. Other screens refetch when they regain focus. */
-export const refreshQueries = () => queryClient.invalidateQueries();
+export function refreshQueries() {
+  // Invalidation does not restart a first load, whose answer may predate the change.
+  queryClient.cancelQueries({ type: 'active', predicate: isFirstLoad });
+  return queryClient.invalidateQueries();
+}
