@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { api, runAndSettle } from '../support/appHarness';
+import { api, relaunchApp, runAndSettle } from '../support/appHarness';
 import { buildCohostSummary } from '../support/fixtures';
-import { fillField, pressButton, pressControl } from '../support/userActions';
+import { fillField, pressButton, pressControl, pressDialogButton } from '../support/userActions';
 import {
   buildProperty,
   buildResolution,
@@ -14,6 +14,11 @@ import { openNewPropertyEditor, openProperty } from './propertyHarness';
 async function openSavedPropertyEditor() {
   await openProperty(buildProperty());
   await pressButton('Edit property');
+}
+
+async function reopenNewPropertyEditor() {
+  await relaunchApp({ path: '/properties' });
+  await pressButton('Add new');
 }
 
 describe('the property editor', () => {
@@ -124,5 +129,36 @@ describe('the property editor', () => {
     await pressButton('Go back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('restores typed text after the app is killed', async () => {
+    await openNewPropertyEditor();
+    await fillField('Brief', 'We need steadier turnovers.');
+
+    await reopenNewPropertyEditor();
+
+    expect(screen.getByLabelText('Brief')).toHaveDisplayValue('We need steadier turnovers.');
+  });
+
+  it('does not restore text that the owner discarded', async () => {
+    await openNewPropertyEditor();
+    await fillField('Brief', 'We need steadier turnovers.');
+    await pressButton('Go back');
+    await pressDialogButton('Discard');
+
+    await reopenNewPropertyEditor();
+
+    expect(screen.getByLabelText('Brief')).toHaveDisplayValue('');
+  });
+
+  it('starts the next new property empty after a save', async () => {
+    await openNewPropertyEditor();
+    await fillField('Address', PIKE_ADDRESS);
+    await pressButton('Save');
+    api.respond('GET /properties', { items: [], nextCursor: null });
+
+    await reopenNewPropertyEditor();
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('');
   });
 });

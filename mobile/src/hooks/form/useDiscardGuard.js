@@ -4,10 +4,10 @@ import { addUnloadGuard } from '../../platform/unloadGuard';
 import { requestConfirmation } from '../../stores/dialogStore';
 
 /**
- * Asks before leaving a screen with unsaved input.
+ * Asks before leaving a screen with unsaved input, and calls `onLeave` when the user does leave.
  * Returns a function to call once the input is saved, before navigating away.
  */
-export function useDiscardGuard(hasUnsavedChanges) {
+export function useDiscardGuard(hasUnsavedChanges, onLeave) {
   const navigation = useNavigation();
   const isLeavingAllowedRef = useRef(false);
 
@@ -22,6 +22,7 @@ export function useDiscardGuard(hasUnsavedChanges) {
         isDestructive: true,
       }));
     if (shouldLeave) {
+      onLeave?.();
       navigation.dispatch(data.action);
     }
   });

@@ -11,8 +11,12 @@ import {
 import { findRefusedEdit, listUncorrectedErrors } from '../../utils/property/queuedProperty';
 import { useDiscardGuard } from '../form/useDiscardGuard';
 import { useFormSubmit, useRefusedFields } from '../form/useFormSubmit';
+import { useRecoverableChanges } from '../form/useRecoverableChanges';
 import { useAddressResolution } from './useAddressResolution';
 import { usePropertySave } from './usePropertySave';
+
+// Unsaved photos are in the cache directory, which may not survive a restart.
+const RECOVERABLE_FIELDS = [...Object.keys(DEFAULT_DETAILS), 'privacy'];
 
 /** `privacy` is a field only while it can be part of the request that creates the property. */
 function buildInitialValues(property) {
@@ -40,7 +44,9 @@ export function usePropertyForm(property, onSaved) {
   const scrollRef = useRef(null);
   const address = useAddressResolution(form);
   const saveProperty = usePropertySave(property);
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const draftKey = `property:${property?.id ?? 'new'}`;
+  const clearDraft = useRecoverableChanges(form, draftKey, RECOVERABLE_FIELDS);
+  const allowLeaving = useDiscardGuard(form.formState.isDirty, clearDraft);
 
   useRefusedFields(form, initialRefusal);
 
