@@ -3,6 +3,7 @@ import { SwaggerModule } from '@nestjs/swagger';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { AppModule } from './app.module';
+import { StablePrototypeExpressAdapter } from './common/http/express-adapter';
 import { logRequests } from './common/http/logging';
 import { createOpenApiDocument } from './common/http/openapi-document';
 import { JSON_BODY_LIMIT_KB } from './common/limits';
@@ -46,7 +47,8 @@ export async function createApplication(options) {
   const { config } = options;
   await verifyDatabase(config.DATABASE_URL);
 
-  const app = await NestFactory.create(AppModule.register(options), {
+  const httpAdapter = new StablePrototypeExpressAdapter();
+  const app = await NestFactory.create(AppModule.register(options), httpAdapter, {
     abortOnError: false,
     bodyParser: false,
     bufferLogs: true,

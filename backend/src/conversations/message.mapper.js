@@ -1,3 +1,4 @@
+import { extendObject } from '../common/extend-object';
 import { toPitch } from '../pitches/pitch.mapper';
 
 export const toMessagePreview = (row) => ({
@@ -9,9 +10,8 @@ export const toMessagePreview = (row) => ({
   sentAt: row.sentAt,
 });
 
-// In Node 20, adding keys after a spread is many times slower than Object.assign.
 export const toMessage = (row) =>
-  Object.assign(toMessagePreview(row), {
+  extendObject(toMessagePreview(row), {
     conversationId: row.conversationId,
     clientId: row.clientId,
     pitch: toPitch(row, row.viewerRole),

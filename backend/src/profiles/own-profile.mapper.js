@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { CohostSummaryMapper } from '../cohosts/cohost-summary.mapper';
 import { toPortfolio } from '../cohosts/portfolio.mapper';
 import { ProfileStatus } from '../common/enums';
+import { extendObject } from '../common/extend-object';
 import { PhotoUrlsService } from '../photos/photo-urls.service';
 import { ProfileBannerState } from './dto/own-profile.dto';
 
@@ -40,8 +41,7 @@ export class OwnProfileMapper {
 
   toOwnProfile(row, viewerId) {
     const createPhoto = (photoId) => this.photoUrlsService.createSignedPhoto(photoId, viewerId);
-    return {
-      ...this.cohostSummaryMapper.toSummary(row),
+    return extendObject(this.cohostSummaryMapper.toSummary(row), {
       userId: row.userId,
       status: row.status,
       bannerState: getBannerState(row),
@@ -60,6 +60,6 @@ export class OwnProfileMapper {
         expiresOn: row.insuranceExpiresOn,
       },
       references: row.clientReferences,
-    };
+    });
   }
 }

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { InsuranceStatus, ProfileStatus } from '../common/enums';
+import { extendObject } from '../common/extend-object';
 import { PhotoUrlsService } from '../photos/photo-urls.service';
 import { OWN_PROFILE_COLUMNS, OwnProfileMapper } from '../profiles/own-profile.mapper';
 import { selectAccountSummary, selectCanDecide } from './staff-subqueries';
@@ -43,8 +44,7 @@ export class StaffProfileMapper {
   }
 
   toStaffProfile(row, viewerId) {
-    return {
-      ...this.ownProfileMapper.toOwnProfile(row, viewerId),
+    return extendObject(this.ownProfileMapper.toOwnProfile(row, viewerId), {
       account: row.account,
       changes: row.listedAt ? this.listChanges(row, viewerId) : [],
       hasUnreviewedCredentials: row.hasUnreviewedCredentials,
@@ -53,7 +53,7 @@ export class StaffProfileMapper {
       canVerifyInsurance: row.canDecide && row.insuranceStatus !== InsuranceStatus.NONE,
       canSuspend: row.canDecide && row.status === ProfileStatus.APPROVED,
       canReinstate: row.canDecide && row.status === ProfileStatus.SUSPENDED,
-    };
+    });
   }
 
   listChanges(row, viewerId) {

@@ -3,6 +3,7 @@ import { CohostsService } from '../cohosts/cohosts.service';
 import { CohostQueryDto } from '../cohosts/dto/cohost-query.dto';
 import { County } from '../common/enums';
 import { RecordNotFoundException } from '../common/errors/api-exceptions';
+import { extendObject } from '../common/extend-object';
 import { TownsRepository } from './towns.repository';
 
 const ZERO_COUNTS = { cohostCount: 0, ownerCount: 0 };
@@ -25,7 +26,7 @@ export class TownsService {
     );
     const getCounts = (locationId) => countsByLocationId.get(locationId) ?? ZERO_COUNTS;
     return {
-      items: towns.map((town) => ({ ...town, ...getCounts(town.id) })),
+      items: towns.map((town) => extendObject(town, getCounts(town.id))),
       nextCursor: null,
       counties: Object.values(County).map((county) => ({ county, ...getCounts(county) })),
       region: getCounts('region'),
