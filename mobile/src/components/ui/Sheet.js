@@ -50,6 +50,13 @@ export function Sheet({ isOpen, onClose, title, isFullHeight = false, footer, ch
     [isOpen, navigation, onClose],
   );
 
+  // The library ignores a dismissal that comes before it has measured the content.
+  function dismissIfClosed(snapIndex) {
+    if (snapIndex >= 0 && !isPresentedRef.current) {
+      modalRef.current?.dismiss();
+    }
+  }
+
   function handleDismiss() {
     if (isPresentedRef.current) {
       isPresentedRef.current = false;
@@ -71,6 +78,7 @@ export function Sheet({ isOpen, onClose, title, isFullHeight = false, footer, ch
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={dismissIfClosed}
       onDismiss={handleDismiss}
     >
       <View ref={dialogRef} role="dialog" aria-label={title} aria-modal style={styles.dialog}>
