@@ -12,7 +12,10 @@ const createProject = (platform) => ({
     'react-native-gesture-handler/jestSetup.js',
     '<rootDir>/test/support/nativeMocks.js',
   ],
-  setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsoleOutput.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/failOnConsoleOutput.js',
+    '<rootDir>/test/support/clearPendingTimers.js',
+  ],
 });
 
 module.exports = {
